@@ -1,0 +1,26 @@
+import { createListeners } from '../listeners.js';
+
+/** Passes on notification taps. The latest one made while nobody listened goes to the next listener, once. */
+export function createTapInbox() {
+  const listeners = createListeners();
+  let waiting = null;
+
+  function flush() {
+    if (!waiting || listeners.isEmpty()) return;
+    const data = waiting;
+    waiting = null;
+    listeners.emit(data);
+  }
+
+  return {
+    deliver(data = {}) {
+      waiting = data;
+      flush();
+    },
+    onTap(listener) {
+      // Not at once: the caller is still setting itself up.
+      Promise.resolve().then(flush);
+      return listeners.add(listener);
+    },
+  };
+}
