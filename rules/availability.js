@@ -2,6 +2,9 @@ import { DAY_MINUTES, minuteOfWeek, WEEK_MINUTES } from './indianTime.js';
 
 export const MOST_SLOTS = 42;
 
+/** In the order of a working week. Weekday 0 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
 /** The parts of a day that a worker picks from. Together they cover all 24 hours. */
 export const DAY_PARTS = {
   morning: { start: '06:00', end: '12:00' },

@@ -10,9 +10,11 @@ export const bidRange = (offeredRate) => ({
   max: Math.min(RATE.max, Math.floor(offeredRate * 1.5)),
 });
 
-export function isBidInRange(rate, offeredRate) {
-  const { min, max } = bidRange(offeredRate);
-  return rate >= min && rate <= max;
+/** The refusal code for a rate out of range, or null. */
+export function bidProblem(rate, offeredRate) {
+  if (rate > offeredRate * 1.5) return 'bid_too_high';
+  if (rate < offeredRate / 2) return 'bid_too_low';
+  return rate < RATE.min || rate > RATE.max ? 'bid_beyond_limits' : null;
 }
 
 export const biddingClosesAt = ({ startAt }) => new Date(toMs(startAt) - BIDDING_CLOSES_MS);

@@ -34,10 +34,6 @@ export const colors = {
 export const gradients = {
   button: [colors.navy, colors.navyDeep],
   hero: ['#1A2744', colors.navy, '#1A3A7A'],
-  none: ['#F1F4F9', '#D9DFE9'],
-  bronze: ['#E0A672', '#9A5620'],
-  silver: ['#D3DAE4', '#6B7A90'],
-  gold: ['#F7D878', '#B9811A'],
 };
 
 /** Ink on a tint, each pair at a contrast of 4.5 or more. */

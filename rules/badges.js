@@ -1,0 +1,43 @@
+export const BADGE_LADDER = [
+  { level: 'bronze', jobs: 5 },
+  { level: 'silver', jobs: 25 },
+  { level: 'gold', jobs: 100 },
+];
+export const BADGE_LEVELS = ['none', ...BADGE_LADDER.map((rung) => rung.level)];
+export const BADGE_AVERAGE = 4;
+
+const NEAR_THE_LINE_AVERAGE = 4.2;
+
+// A record is one skill's `{ completedJobs, starTotal, ratingCount }`. Whole stars keep every test exact.
+const starsToSpare = ({ starTotal, ratingCount }) => starTotal - BADGE_AVERAGE * ratingCount;
+const holdsAverage = (record) => record.ratingCount > 0 && starsToSpare(record) >= 0;
+
+export const badgeRank = (level) => BADGE_LEVELS.indexOf(level);
+
+export const averageOf = ({ starTotal, ratingCount }) => (ratingCount ? starTotal / ratingCount : null);
+
+/** Rounds down, so that 3.96 never reads as 4.0. The nudge only cancels floating-point error. */
+export const formatAverage = (average) => (Math.floor(average * 10 + 1e-9) / 10).toFixed(1);
+
+const levelByCount = ({ completedJobs }) =>
+  BADGE_LADDER.filter((rung) => completedJobs >= rung.jobs).at(-1)?.level ?? 'none';
+
+export const badgeLevel = (record) => (holdsAverage(record) ? levelByCount(record) : 'none');
+
+/** The next rung and the jobs still to do for it, or null at the top. */
+export function nextRung({ completedJobs }) {
+  const rung = BADGE_LADDER.find(({ jobs }) => completedJobs < jobs);
+  return rung ? { ...rung, jobsLeft: rung.jobs - completedJobs } : null;
+}
+
+/** How the average stands, and how many five-star jobs would bring it to 4.0 or well clear of it. */
+export function averageStanding(record) {
+  const fiveStarJobsTo = (goal) =>
+    Math.ceil((goal * 10 * record.ratingCount - 10 * record.starTotal) / (50 - goal * 10));
+  if (record.ratingCount === 0) return { standing: 'unrated', fiveStarJobs: 0 };
+  if (!holdsAverage(record)) return { standing: 'below', fiveStarJobs: fiveStarJobsTo(BADGE_AVERAGE) };
+  const toBeClear = fiveStarJobsTo(NEAR_THE_LINE_AVERAGE);
+  return toBeClear > 0
+    ? { standing: 'near', fiveStarJobs: toBeClear }
+    : { standing: 'safe', fiveStarJobs: 0 };
+}

@@ -1,0 +1,52 @@
+import { indianParts, MINUTE_MS, SECOND_MS } from './indianTime.js';
+import { compactDigits, compactText, textLength } from './typedInput.js';
+
+export const SIGN_IN_CODE = {
+  digits: 6,
+  tries: 5,
+  lifeMs: 5 * MINUTE_MS,
+  resendMs: 30 * SECOND_MS,
+  perHour: 5,
+};
+/** Raise it when the data notice changes in meaning. */
+export const DATA_NOTICE_VERSION = 1;
+export const NAME_LENGTH = 80;
+export const ID_TYPES = ['aadhaar', 'pan'];
+
+const AGE = { min: 18, max: 110 };
+
+export const tidyName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** Each `…Problem` gives the refusal code that names what is wrong, or null. */
+export function nameProblem(name) {
+  if (!/\p{L}/u.test(name)) return 'name_missing';
+  return textLength(tidyName(name)) > NAME_LENGTH ? 'name_too_long' : null;
+}
+
+/** `dob` is YYYY-MM-DD. Someone born on 29 February comes of age on 1 March. */
+export function birthDateProblem(dob, now) {
+  const parsed = new Date(`${dob}T00:00:00Z`);
+  if (Number.isNaN(parsed.getTime()) || parsed.toISOString().slice(0, 10) !== dob) return 'dob_invalid';
+  const [year, month, day] = dob.split('-').map(Number);
+  const today = indianParts(now);
+  const age = today.year - year - (today.month * 100 + today.day < month * 100 + day ? 1 : 0);
+  if (age < 0 || age > AGE.max) return 'dob_invalid';
+  return age < AGE.min ? 'under_age' : null;
+}
+
+export const changesIdentity = (worker, { name, dob }) =>
+  worker.kycStatus === 'verified' && (tidyName(name) !== worker.name || dob !== worker.dob);
+
+const LAST_FOUR = { aadhaar: /^\d{4}$/, pan: /^\d{3}[A-Z]$/ };
+
+export function readIdLast4(idType, text) {
+  const idLast4 = compactDigits(text).toUpperCase();
+  return LAST_FOUR[idType].test(idLast4) ? { idLast4 } : { problem: `${idType}_last4_invalid` };
+}
+
+/** Cuts a pasted whole ID number down at once, so that the rest is never kept or sent. */
+export const keepLast4 = (text) => compactDigits(text).toUpperCase().slice(-4);
+
+export const DELETION_GRACE_DAYS = 30;
+
+export const isDeleteWord = (text) => /^(delete|हटा(ए[ँं]|ये[ँं]))$/i.test(compactText(text));

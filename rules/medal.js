@@ -1,0 +1,52 @@
+import { badgeRank } from './badges.js';
+import { html } from './html.js';
+
+/** A medal's outlines in a 100 × 100 box. Shape and stars tell the levels apart where colour can't. */
+export const MEDAL_COLOURS = {
+  none: ['#F1F4F9', '#D9DFE9'],
+  bronze: ['#E0A672', '#9A5620'],
+  silver: ['#C9D2DE', '#64748B'],
+  gold: ['#F2CB5B', '#B07A14'],
+};
+
+function outline(corners, radiusOf, [x, y] = [50, 50]) {
+  return Array.from({ length: corners }, (_, index) => {
+    const angle = (2 * Math.PI * index) / corners;
+    const radius = radiusOf(index);
+    return `${(x + radius * Math.sin(angle)).toFixed(1)},${(y - radius * Math.cos(angle)).toFixed(1)}`;
+  }).join(' ');
+}
+
+const polygon = (corners, radius) => outline(corners, () => radius);
+const burst = (tips, outer, inner, centre) =>
+  outline(tips * 2, (index) => (index % 2 ? inner : outer), centre);
+
+const HEXAGON = { rim: polygon(6, 50), ring: polygon(6, 40) };
+const SHAPES = {
+  none: HEXAGON,
+  bronze: HEXAGON,
+  silver: { rim: polygon(8, 49), ring: polygon(8, 40) },
+  gold: { rim: burst(16, 50, 44), ring: polygon(32, 38) },
+};
+
+export function medalShape(level, { starSize = 5, starsAt = 73 } = {}) {
+  const count = badgeRank(level);
+  const star = (index) =>
+    burst(5, starSize, starSize * 0.45, [50 + (index - (count - 1) / 2) * starSize * 2.1, starsAt]);
+  return { ...SHAPES[level], stars: Array.from({ length: count }, (_, index) => star(index)) };
+}
+
+/** The medal for a page or a PDF, with its stars large where the app draws the skill's icon. */
+export function medalMarkup(level) {
+  const { rim, ring, stars } = medalShape(level, { starSize: 26 - 5.2 * badgeRank(level), starsAt: 51 });
+  const [light, dark] = MEDAL_COLOURS[level];
+  return html`<svg class="medal" viewBox="0 0 100 100" aria-hidden="true">
+    <linearGradient id="metal" x2="1" y2="1">
+      <stop stop-color="${light}" />
+      <stop offset="1" stop-color="${dark}" />
+    </linearGradient>
+    <polygon points="${rim}" fill="url(#metal)" />
+    <polygon points="${ring}" fill="none" stroke="white" stroke-opacity="0.6" stroke-width="2" />
+    ${stars.map((points) => html`<polygon points="${points}" fill="white" />`)}
+  </svg>`;
+}

@@ -1,0 +1,65 @@
+import sql, { raw } from 'sql-template-tag';
+import { SWEEP_BATCH } from '../core/sweep.js';
+
+const PERSONAL_TABLES = [
+  'sessions',
+  'passkeys',
+  'passkey_challenges',
+  'photos',
+  'kyc_records',
+  'worker_skills',
+  'skill_records',
+  'dismissals',
+  'bids',
+  'tickets',
+  'notifications',
+];
+
+export const dueForPurge = (db, requestedBy) =>
+  db.values(
+    sql`select id from workers where deletion_requested_at <= ${requestedBy} and purged_at is null limit ${SWEEP_BATCH}`,
+  );
+
+/** Leaving workers with a balance, except those whom the bank turned down since `refusedSince`. */
+export const leaversWithBalance = (db, refusedSince) =>
+  db.values(sql`
+    select id from workers w where deletion_requested_at is not null
+      and exists (select from payments where worker_id = w.id and status = 'available')
+      and not exists (
+        select from payouts where worker_id = w.id and status in ('failed', 'reversed')
+          and settled_at > greatest(${refusedSince}, w.deletion_requested_at))
+    limit ${SWEEP_BATCH}`);
+
+/** Leaves an empty row that ties unpaid money to the encrypted payout account, and nothing else. */
+export async function erasePersonalData(db, { id, phone }, now) {
+  const ownJobs = sql`(select id from jobs where awarded_worker_id = ${id})`;
+  const erasures = [
+    ...PERSONAL_TABLES.map((table) => sql`delete from ${raw(table)} where worker_id = ${id}`),
+    sql`delete from sign_in_codes where phone = ${phone}`,
+    sql`delete from location_pings where job_id in ${ownJobs}`,
+    sql`delete from chat_messages where job_id in ${ownJobs}`,
+    sql`delete from reviews where worker_id = ${id} and from_role = 'customer'`,
+    // The stars stay in the customer's rating.
+    sql`update reviews set worker_id = null, text = '' where worker_id = ${id}`,
+    sql`update jobs set awarded_worker_id = null, cancel_reason = null, reliability_mark = null where awarded_worker_id = ${id}`,
+    sql`update payouts set masked = '', payout_ref = null, reason = null where worker_id = ${id}`,
+    sql`update payout_accounts set masked = '' where worker_id = ${id}`,
+    sql`
+      update workers set phone = null, name = null, dob = null, kyc_status = 'none', kyc_reject_reason = null,
+        home_lat = null, home_lng = null, current_lat = null, current_lng = null, location_source = default,
+        recent_moves = default, radius_km = default, availability = default, free_minutes = default,
+        language = default, travel_mode = default, muted_kinds = default, consented_at = null, purged_at = ${now}
+      where id = ${id}`,
+  ];
+  for (const erasure of erasures) await db.run(erasure);
+}
+
+/** Their payments and payouts stay, tied to no one. A bank's reference would lead back to them. */
+export const deletePaidUpLeavers = (db) =>
+  db.run(sql`
+    with gone as (
+      delete from workers w where deletion_requested_at is not null and purged_at is not null
+        and not exists (select from payments where worker_id = w.id and status <> 'paid')
+      returning id
+    )
+    update payouts set payout_ref = null, reason = null where worker_id in (select id from gone)`);

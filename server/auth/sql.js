@@ -1,0 +1,43 @@
+import sql from 'sql-template-tag';
+import { assignments, columnsAndValues } from '../core/database.js';
+
+export const lockPhone = (db, phone) =>
+  db.run(sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`);
+
+/** Newest first. */
+export const codesSince = (db, phone, since) =>
+  db.rows(sql`
+    select id, code_hash, wrong_tries, used, created_at from sign_in_codes
+    where phone = ${phone} and created_at > ${since} order by seq desc`);
+
+export const insertCode = (db, code) =>
+  db.row(sql`insert into sign_in_codes ${columnsAndValues(code)} returning id`);
+
+export const updateCode = (db, id, fields) =>
+  db.run(sql`update sign_in_codes set ${assignments(fields)} where id = ${id}`);
+
+export const deleteCode = (db, id) => db.run(sql`delete from sign_in_codes where id = ${id}`);
+
+export const insertSession = (db, session) => db.run(sql`insert into sessions ${columnsAndValues(session)}`);
+
+export const findSession = (db, tokenHash) =>
+  db.row(sql`
+    select s.id, s.worker_id, s.last_used_at, w.deletion_requested_at
+    from sessions s join workers w on w.id = s.worker_id where s.token_hash = ${tokenHash}`);
+
+export const touchSession = (db, id, now) =>
+  db.run(sql`update sessions set last_used_at = ${now} where id = ${id}`);
+
+export const deleteSession = (db, id) => db.run(sql`delete from sessions where id = ${id}`);
+
+export const deleteSessionsOf = (db, workerId) =>
+  db.run(sql`delete from sessions where worker_id = ${workerId}`);
+
+export const hasSession = async (db, workerId) =>
+  (await db.run(sql`select from sessions where worker_id = ${workerId} limit 1`)) > 0;
+
+export const deleteLapsed = (db, { sessionsBefore, codesBefore, now }) =>
+  db.run(sql`
+    with sessions as (delete from sessions where last_used_at < ${sessionsBefore}),
+      codes as (delete from sign_in_codes where created_at < ${codesBefore})
+    delete from passkey_challenges where expires_at < ${now}`);

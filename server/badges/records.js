@@ -1,0 +1,42 @@
+import { averageOf, averageStanding, badgeLevel, nextRung } from '../../rules/badges.js';
+import { notify } from '../alerts/notifications.js';
+import { tellWorker } from '../core/live.js';
+import { certificateUrl } from './certificates.js';
+import { growRecord, recordsOfSkills, updateRecord } from './sql.js';
+
+async function changeLevel(tx, key, record, level) {
+  const isFirstTime = level !== 'none' && !record.earnedAt[level];
+  const firstEarned = isFirstTime && {
+    earnedAt: { ...record.earnedAt, [level]: tx.clock.now() },
+    uncelebrated: true,
+  };
+  await updateRecord(tx.db, key, { level, ...firstEarned });
+
+  const otherwise = level === 'none' ? 'badge_paused' : 'badge_restored';
+  await notify(tx, key.workerId, {
+    type: isFirstTime ? 'badge_earned' : otherwise,
+    params: { skillId: key.skillId, level, count: averageStanding(record).fiveStarJobs },
+  });
+}
+
+/** Counts a completion or a review toward the job's skill, and moves the badge in the same transaction. */
+export async function addToSkillRecord(tx, job, gains) {
+  const key = { workerId: job.awardedWorkerId, skillId: job.skillId };
+  const record = await growRecord(tx.db, key, gains);
+  const level = badgeLevel(record);
+  if (level !== record.level) await changeLevel(tx, key, record, level);
+  tellWorker(tx, key.workerId, 'badge:update', { skillId: key.skillId, level });
+}
+
+export async function listBadges({ db, settings }, workerId) {
+  const badges = (await recordsOfSkills(db, workerId)).map((record) => ({
+    ...record,
+    ...averageStanding(record),
+    average: averageOf(record),
+    next: nextRung(record),
+    paused: record.level === 'none' && Object.keys(record.earnedAt).length > 0,
+    uncelebrated: record.uncelebrated && record.level !== 'none',
+    certificateUrl: record.certificateToken && certificateUrl(settings, record.certificateToken),
+  }));
+  return { badges, nextCursor: null };
+}

@@ -1,0 +1,23 @@
+import sql, { empty } from 'sql-template-tag';
+import { columnsAndValues } from '../core/database.js';
+
+const MESSAGE = sql`id, seq, job_id, sender as "from", text, at`;
+
+export const insertMessage = (db, message) =>
+  db.row(sql`insert into chat_messages ${columnsAndValues(message)} returning ${MESSAGE}`);
+
+export const findMessage = (db, id) => db.row(sql`select ${MESSAGE} from chat_messages where id = ${id}`);
+
+/** Newest first. */
+export const messagesOfJob = (db, jobId, { cursor, limit }) =>
+  db.rows(sql`
+    select ${MESSAGE} from chat_messages where job_id = ${jobId} ${cursor ? sql`and seq < ${cursor[0]}` : empty}
+    order by seq desc limit ${limit}`);
+
+export const markMessagesRead = (db, jobId) =>
+  db.run(sql`update chat_messages set unread = false where job_id = ${jobId} and unread`);
+
+export const phonesOfJob = (db, job) =>
+  db.row(sql`
+    select (select phone from workers where id = ${job.awardedWorkerId}) as "from",
+      (select phone from customers where id = ${job.customerId}) as "to"`);

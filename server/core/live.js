@@ -1,0 +1,29 @@
+import { afterCommit } from './transaction.js';
+
+export const PARTNER_NAMESPACE = '/partner';
+
+export const workerRoom = (workerId) => `worker:${workerId}`;
+export const sessionRoom = (sessionId) => `session:${sessionId}`;
+
+// An event is only a nudge, sent once its change has committed. The app refetches on every reconnect.
+
+export function tellWorkers(ctx, workerIds, event, payload) {
+  // An empty list of rooms would reach every client.
+  if (workerIds.length === 0) return;
+  afterCommit(ctx, () => ctx.io.to(workerIds.map(workerRoom)).emit(event, payload));
+}
+
+export const tellWorker = (ctx, workerId, event, payload = {}) =>
+  tellWorkers(ctx, [workerId], event, payload);
+
+export const tellPartner = (ctx, event, payload) =>
+  afterCommit(ctx, () => ctx.io.of(PARTNER_NAMESPACE).emit(event, payload));
+
+export const closeSockets = (ctx, room) => afterCommit(ctx, () => ctx.io.in(room).disconnectSockets(true));
+
+/** Which of these workers hold a socket on any process. */
+export async function connectedAmong(ctx, workerIds) {
+  if (workerIds.length === 0) return new Set();
+  const sockets = await ctx.io.in(workerIds.map(workerRoom)).fetchSockets();
+  return new Set(sockets.map((socket) => socket.data.workerId));
+}

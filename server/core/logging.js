@@ -1,0 +1,13 @@
+// A URL, a header or a database error's detail can hold personal data, so logs take only these fields.
+const serializers = {
+  req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
+  res: (reply) => ({ status: reply.statusCode }),
+  err: (error) => ({ type: error?.name, code: error?.code, stack: error?.stack }),
+};
+
+export const loggerOptions = ({ level, stream }) => ({ level, stream, serializers });
+
+export function logReply(request, reply, next) {
+  request.log.info({ req: request, res: reply, ms: Math.round(reply.elapsedTime) }, 'request');
+  next();
+}

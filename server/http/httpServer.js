@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { replyWithError } from '../core/errorReplies.js';
+import { LIMITS } from '../core/limits.js';
+import { loggerOptions, logReply } from '../core/logging.js';
+import { Refusal } from '../core/refusal.js';
+import { describeApi } from './openApi.js';
+
+function readJsonBodies(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, source, next) => {
+    // The bank signs the exact text that it sent.
+    request.rawBody = source;
+    // Many clients name this type on a call that sends nothing.
+    return source === '' ? next(null, undefined) : parse(request, source, next);
+  });
+}
+
+async function refusePlainHttp(request) {
+  // A load balancer checks health directly, not through its own TLS.
+  if (request.protocol !== 'https' && request.url !== '/health') throw new Refusal('tls_required');
+}
+
+/** Fastify with everything that every route shares. */
+export async function createHttpServer({ clock, settings }) {
+  const app = Fastify({
+    https: settings.tls,
+    trustProxy: settings.trustedProxies ?? false,
+    logger: loggerOptions(settings.log),
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 180_000,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) => replyWithError(new Refusal('not_found'), request, reply));
+  for (const field of ['workerId', 'sessionId', 'rawBody']) app.decorateRequest(field, '');
+  readJsonBodies(app);
+
+  app.addHook('onRequest', (request, reply, next) => {
+    // The app's timers follow this clock, not the phone's.
+    reply.headers({ 'x-request-id': request.id, 'x-server-time': clock.now().toISOString() });
+    next();
+  });
+  if (settings.trustedProxies) app.addHook('onRequest', refusePlainHttp);
+  app.addHook('onResponse', logReply);
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(rateLimit, { global: false });
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.imageBytes, files: 2, fields: 12, fieldSize: 4096 },
+  });
+  await describeApi(app);
+  return app;
+}

@@ -1,0 +1,32 @@
+import { tellPartner, tellWorker } from '../core/live.js';
+import { found, Refusal } from '../core/refusal.js';
+import { commitThenRefuse } from '../core/transaction.js';
+import { findJob, lockJob, updateJob } from './sql.js';
+
+/** Another worker's job is a 404, like one that doesn't exist. */
+export const ownedBy = (workerId, job) => found(job?.awardedWorkerId === workerId && job);
+
+export const findOwnJob = async (db, workerId, jobId) => ownedBy(workerId, await findJob(db, jobId));
+
+/** Every change to a job runs in here, so that two changes to one job take turns. */
+export const withJob = (ctx, jobId, change) =>
+  commitThenRefuse(ctx, async (tx) => change(tx, found(await lockJob(tx.db, jobId))));
+
+export const withOwnJob = (ctx, workerId, jobId, change) =>
+  withJob(ctx, jobId, (tx, job) => change(tx, ownedBy(workerId, job)));
+
+export function checkStatus(job, ...allowed) {
+  if (allowed.includes(job.status)) return;
+  throw job.status === 'cancelled'
+    ? new Refusal('job_cancelled')
+    : new Refusal('wrong_step', { status: job.status });
+}
+
+/** Saves the fields, and tells both sides. */
+export async function saveJob(tx, job, fields) {
+  const saved = await updateJob(tx.db, job.id, fields);
+  const { id: jobId, status, actualEnd, overtimeAsked } = saved;
+  tellPartner(tx, 'job:update', { jobId, status, actualEnd, overtimeAsked });
+  if (saved.awardedWorkerId) tellWorker(tx, saved.awardedWorkerId, 'job:update', { jobId, status });
+  return saved;
+}

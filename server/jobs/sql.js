@@ -1,0 +1,74 @@
+import sql, { empty } from 'sql-template-tag';
+import { assignments, columnsAndValues } from '../core/database.js';
+import { PAGE_SIZE } from '../core/paging.js';
+import { SWEEP_BATCH } from '../core/sweep.js';
+
+// Columns are always named: `*` in a prepared statement breaks when a migration adds one.
+const JOB = sql`
+  j.id, j.customer_id, j.skill_id, j.description, j.lat, j.lng, j.pin_lat, j.pin_lng, j.approx_area, j.address,
+  j.start_at, j.end_at, j.start_minute, j.hours, j.offered_rate, j.status, j.awarded_worker_id, j.awarded_at, j.rate,
+  j.start_code, j.wrong_code_tries, j.code_locked_until, j.active_from, j.actual_start, j.actual_end,
+  j.overtime_hours, j.overtime_asked, j.overtime_declined, j.ended_at, j.cancelled_by, j.cancel_reason,
+  j.reliability_mark`;
+
+const UNDER_WAY = sql`j.ended_at is null and j.status <> 'open'`;
+
+export const insertJob = (db, job) =>
+  db.row(sql`insert into jobs as j ${columnsAndValues(job)} on conflict (id) do nothing returning ${JOB}`);
+
+export const findJob = (db, id) => db.row(sql`select ${JOB} from jobs j where id = ${id}`);
+
+export const lockJob = (db, id) => db.row(sql`select ${JOB} from jobs j where id = ${id} for no key update`);
+
+export const updateJob = (db, id, fields) =>
+  db.row(sql`update jobs j set ${assignments(fields)} where id = ${id} returning ${JOB}`);
+
+/** Won, and neither completed nor cancelled. */
+export const jobsUnderWay = (db, workerId) =>
+  db.rows(sql`select ${JOB} from jobs j where awarded_worker_id = ${workerId} and ${UNDER_WAY}`);
+
+const detailedJobs = (conditions) => sql`
+  select ${JOB}, c.name as customer_name, c.rating as customer_rating, c.rating_count as customer_rating_count,
+    c.verified as customer_verified,
+    (select amount from payments where job_id = j.id) as amount,
+    (select stars from reviews where job_id = j.id and from_role = 'worker') as stars_given,
+    (select count(*) from chat_messages where job_id = j.id and unread) as unread_messages
+  from jobs j join customers c on c.id = j.customer_id where ${conditions}`;
+
+export const findDetailedJob = (db, id) => db.row(detailedJobs(sql`j.id = ${id}`));
+
+const soonestFirst = (after) => sql`
+  ${after ? sql`and (j.start_at, j.id) > (${after[0]}, ${after[1]})` : empty} order by j.start_at, j.id`;
+
+const TABS = {
+  upcoming: (after) => sql`${UNDER_WAY} and j.status = 'awarded' ${soonestFirst(after)}`,
+  active: (after) => sql`${UNDER_WAY} and j.status <> 'awarded' ${soonestFirst(after)}`,
+  history: (after) => sql`
+    j.ended_at is not null ${after ? sql`and (j.ended_at, j.id) < (${after[0]}, ${after[1]})` : empty}
+    order by j.ended_at desc, j.id desc`,
+};
+
+export const jobsOfWorker = (db, workerId, { tab, cursor }) =>
+  db.rows(
+    detailedJobs(sql`j.awarded_worker_id = ${workerId} and ${TABS[tab](cursor)} limit ${PAGE_SIZE + 1}`),
+  );
+
+const due = (db, conditions) =>
+  db.values(sql`select id from jobs j where ${conditions} limit ${SWEEP_BATCH}`);
+
+export const openJobsStartingBy = (db, time) => due(db, sql`status = 'open' and start_at <= ${time}`);
+
+export const unstartedJobsEndingBy = (db, time) =>
+  due(db, sql`${UNDER_WAY} and actual_start is null and end_at <= ${time}`);
+
+export const unconfirmedJobsStoppedBy = (db, time, usualCapHours) =>
+  due(
+    db,
+    sql`${UNDER_WAY} and coalesce(actual_end,
+    actual_start + (hours + overtime_hours + ${usualCapHours}) * interval '1 hour') <= ${time}`,
+  );
+
+export const deleteUntakenJobs = (db, endedBefore) =>
+  db.run(
+    sql`delete from jobs where awarded_at is null and status = 'cancelled' and ended_at < ${endedBefore}`,
+  );

@@ -1,0 +1,40 @@
+import sql, { empty } from 'sql-template-tag';
+import { columnsAndValues } from '../core/database.js';
+import { PAGE_SIZE } from '../core/paging.js';
+
+export async function replaceKycRecord(db, record) {
+  await db.run(sql`delete from kyc_records where worker_id = ${record.workerId}`);
+  await db.run(sql`insert into kyc_records ${columnsAndValues(record)}`);
+}
+
+export const closeKycRecord = (db, workerId, now) =>
+  db.row(sql`
+    update kyc_records set reviewed_at = ${now}, sealed_front = null where worker_id = ${workerId}
+    returning payout_method as method, payout_ref as masked, sealed_account`);
+
+export const kycQueue = (db, after) =>
+  db.rows(sql`
+    select k.worker_id, w.name, w.dob, k.id_type, k.id_last4, k.payout_method, k.payout_ref, k.submitted_at
+    from kyc_records k join workers w on w.id = k.worker_id
+    where k.reviewed_at is null and w.deletion_requested_at is null
+      ${after ? sql`and (k.submitted_at, k.worker_id) > (${after[0]}, ${after[1]})` : empty}
+    order by k.submitted_at, k.worker_id limit ${PAGE_SIZE + 1}`);
+
+export const sealedImages = (db, workerId) =>
+  db.row(
+    sql`select sealed_front as front, sealed_selfie as selfie from kyc_records where worker_id = ${workerId}`,
+  );
+
+/** The KYC record follows, so that a later decision on it cannot bring an older account back. */
+export const savePayoutAccount = (db, workerId, { method, masked, sealedAccount }) =>
+  db.run(sql`
+    with kyc as (
+      update kyc_records set payout_method = ${method}, payout_ref = ${masked}, sealed_account = ${sealedAccount}
+      where worker_id = ${workerId}
+    )
+    insert into payout_accounts ${columnsAndValues({ workerId, method, masked, sealedAccount })}
+    on conflict (worker_id) do update
+      set method = excluded.method, masked = excluded.masked, sealed_account = excluded.sealed_account`);
+
+export const findPayoutAccount = (db, workerId) =>
+  db.row(sql`select method, masked, sealed_account from payout_accounts where worker_id = ${workerId}`);

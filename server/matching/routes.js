@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { SKILL_IDS } from '../../rules/skills.js';
+import { cursorOf, PAGE_SIZE, pageSchema } from '../core/paging.js';
+import { found } from '../core/refusal.js';
+import { id, instant, latitude, longitude, skillId } from '../core/schemas.js';
+import { offer, usualRate } from '../jobs/schemas.js';
+import { slot } from '../workers/schemas.js';
+import { DAYS, listMatchedJobs } from './matchedJobs.js';
+import { usualRates } from './offers.js';
+import { deleteDismissal, insertDismissal } from './sql.js';
+
+const opening = z.object({
+  kind: z.enum(['radius', 'slot', 'skill']),
+  jobs: z.int(),
+  lowestRate: z.int(),
+  highestRate: z.int(),
+  radiusKm: z.int().optional(),
+  slot: slot.optional(),
+  dayPart: z.string().optional(),
+  skillId: skillId.optional(),
+});
+
+const matchedPage = pageSchema('jobs', offer, {
+  online: z.boolean(),
+  total: z.int().optional(),
+  counts: z.array(z.object({ skillId, day: z.enum(DAYS), jobs: z.int() })).optional(),
+  openings: z.array(opening).optional(),
+});
+
+export function matchingRoutes(route, ctx) {
+  route.worker(
+    'GET /jobs/matched',
+    {
+      summary: 'Open jobs that match the worker. The first nearest page also has the counts',
+      query: {
+        sort: z.enum(['nearest', 'best']).default('nearest'),
+        skillId: skillId.optional(),
+        day: z.enum(DAYS).optional(),
+        limit: z.coerce.number().int().min(1).max(100).default(PAGE_SIZE),
+        cursor: cursorOf(z.number(), instant, id),
+      },
+      reply: matchedPage,
+    },
+    ({ workerId, query }) => listMatchedJobs(ctx, workerId, query),
+  );
+
+  route.worker(
+    'PUT /jobs/:id/dismissal',
+    { summary: 'Hides an open job from this worker' },
+    async ({ workerId, params }) => found(await insertDismissal(ctx.db, workerId, params.id)),
+  );
+  route.worker(
+    'DELETE /jobs/:id/dismissal',
+    { summary: 'Shows a hidden job again' },
+    async ({ workerId, params }) => found(await deleteDismissal(ctx.db, workerId, params.id)),
+  );
+
+  route.worker(
+    'GET /rates',
+    {
+      summary: 'What won near a point in the last 30 days, for each skill with five such jobs',
+      query: { lat: z.coerce.number().pipe(latitude), lng: z.coerce.number().pipe(longitude) },
+      reply: pageSchema('rates', usualRate),
+    },
+    async ({ query }) => ({
+      rates: await usualRates(ctx, { ...query, skillIds: SKILL_IDS }),
+      nextCursor: null,
+    }),
+  );
+}

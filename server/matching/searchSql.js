@@ -1,0 +1,82 @@
+import sql, { empty } from 'sql-template-tag';
+
+// A search is `{ lat, lng, radiusKm, rates, freeMinutes, dismissedIds, startsAfter, startsBefore, busyHours }`,
+// where `rates` maps each skill sought to the worker's own rate. The last two are optional.
+
+/** The open jobs that a search matches, as `o`, with the worker's skill and rate as `own`. */
+function matches({
+  lat,
+  lng,
+  radiusKm,
+  rates,
+  freeMinutes,
+  dismissedIds,
+  startsAfter,
+  startsBefore,
+  busyHours,
+}) {
+  // `offset 0` keeps the planner to one index-only scan for each skill and band.
+  return sql`
+    search_windows(${lat}, ${lng}, ${radiusKm}) area,
+    unnest(${Object.keys(rates)}::text[], ${Object.values(rates)}::int[]) own (skill_id, rate),
+    lateral (
+      select job_id, pin_lat, pin_lng, start_at, start_minute, offered_rate, scored_rating from open_jobs
+      where skill_id = own.skill_id and band = area.band and lng between area.west and area.east
+        and x * (select unit_x(${lat}, ${lng})) + y * (select unit_y(${lat}, ${lng})) + z * (select unit_z(${lat}))
+          >= (select min_dot(${radiusKm}))
+        and start_at > ${startsAfter} ${startsBefore ? sql`and start_at < ${startsBefore}` : empty}
+        and start_minute <@ ${freeMinutes}::int4multirange
+        and job_id <> all(${dismissedIds}::uuid[])
+        ${busyHours ? sql`and not tstzrange(start_at, end_at) && ${busyHours}::tstzmultirange` : empty}
+      offset 0
+    ) o`;
+}
+
+// Rounded, so that what is equal on paper ties here too, and the start time decides.
+const settled = (figure) => sql`round((${figure}) * 1e6::float8) / 1e6::float8`;
+
+const RANKS = {
+  nearest: (km) => km,
+  best: (km) => sql`${km} * 0.5::float8 + (5 - o.scored_rating)
+    + 5::float8 * greatest(0, own.rate - o.offered_rate) / own.rate`,
+};
+
+/** One page of matches as `job_id, rank, start_at`. Distance is to the pin, never to the true point. */
+export function rankedMatches(search, { sort, after, limit }) {
+  const rank = settled(RANKS[sort](sql`km_between(${search.lat}, ${search.lng}, o.pin_lat, o.pin_lng)`));
+  return sql`
+    select * from (select o.job_id, ${rank} as rank, o.start_at from ${matches(search)} offset 0) ranked
+    ${after ? sql`where (rank, start_at, job_id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
+    order by rank, start_at, job_id limit ${limit}`;
+}
+
+/** How many match in each skill, on each of `dayStarts`: day 0 is before the first of them. */
+export const countBySkillAndDay = (db, search, dayStarts) =>
+  db.rows(sql`
+    select own.skill_id, width_bucket(o.start_at, ${dayStarts}::timestamptz[]) as day, count(*) as jobs
+    from ${matches(search)} group by 1, 2`);
+
+const TALLY = sql`count(*) as jobs, min(o.offered_rate) as lowest_rate, max(o.offered_rate) as highest_rate`;
+
+export const tallyBeyond = (db, search, nearerKm) =>
+  db.row(sql`
+    select ${TALLY} from ${matches(search)}
+    where o.job_id not in (select o.job_id from ${matches({ ...search, radiusKm: nearerKm })})`);
+
+export const tallyBySkill = (db, search) =>
+  db.rows(sql`select own.skill_id, ${TALLY} from ${matches(search)} group by 1 order by 1`);
+
+export const tallyByStartMinute = (db, search) =>
+  db.rows(sql`select o.start_minute, ${TALLY} from ${matches(search)} group by 1`);
+
+export const workersMatching = ({ skillId, lat, lng, startMinute }) => sql`
+  select t.worker_id
+  from unnest(reach_classes()) class (km), search_windows(${lat}, ${lng}, class.km) area,
+    lateral (
+      select worker_id from alert_targets
+      where skill_id = ${skillId} and reach = class.km and band = area.band and lng between area.west and area.east
+        and x * (select unit_x(${lat}, ${lng})) + y * (select unit_y(${lat}, ${lng})) + z * (select unit_z(${lat}))
+          >= min_dot
+        and free_minutes @> ${startMinute}::int
+      offset 0
+    ) t`;

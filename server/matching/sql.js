@@ -1,0 +1,65 @@
+import sql from 'sql-template-tag';
+import { rankedMatches } from './searchSql.js';
+
+/** All that matching needs to know of a worker, in one round trip. */
+export const findSeeker = (db, workerId) =>
+  db.row(sql`
+    select w.id, w.online, w.current_lat as lat, w.current_lng as lng, w.radius_km, w.availability,
+      w.free_minutes, w.travel_mode, held.busy_hours, coalesce(held.jobs, '[]') as held_jobs,
+      (select coalesce(json_object_agg(skill_id, hourly_rate), '{}') from worker_skills where worker_id = w.id) as rates,
+      (select coalesce(json_object_agg(skill_id, json_build_object('completedJobs', completed_jobs,
+          'starTotal', star_total, 'ratingCount', rating_count)), '{}')
+        from skill_records where worker_id = w.id) as records,
+      array(select job_id from dismissals where worker_id = w.id) as dismissed_ids
+    from workers w, lateral (
+      select range_agg(tstzrange(start_at, end_at)) as busy_hours,
+        json_agg(json_build_object('startAt', start_at, 'hours', hours, 'lat', lat, 'lng', lng)) as jobs
+      from jobs where awarded_worker_id = w.id and ended_at is null and status <> 'open' and actual_end is null
+    ) held
+    where w.id = ${workerId}`);
+
+/** What a worker may know of a job before its award: the pin stands in for the true point. */
+const offerColumns = (workerId) => sql`
+  j.id, j.customer_id, c.name as customer_name, c.rating as customer_rating, c.rating_count as customer_rating_count,
+  c.verified as customer_verified, j.skill_id, j.description, j.pin_lat as lat, j.pin_lng as lng, j.approx_area,
+  j.start_at, j.hours, j.offered_rate, j.status,
+  (select json_build_object('id', id, 'rate', rate) from bids
+    where worker_id = ${workerId} and job_id = j.id and status = 'pending') as my_bid,
+  (select count(*) from jobs
+    where awarded_worker_id = ${workerId} and customer_id = j.customer_id and status = 'completed') as jobs_together`;
+
+export const matchedOffers = (db, workerId, search, page) =>
+  db.rows(sql`
+    select ${offerColumns(workerId)}, m.rank
+    from (${rankedMatches(search, page)}) m join jobs j on j.id = m.job_id join customers c on c.id = j.customer_id
+    order by m.rank, m.start_at, m.job_id`);
+
+export const findOffer = (db, workerId, jobId) =>
+  db.row(sql`
+    select ${offerColumns(workerId)} from jobs j join customers c on c.id = j.customer_id where j.id = ${jobId}`);
+
+export const insertDismissal = (db, workerId, jobId) =>
+  db.run(sql`
+    with job as (select job_id from open_jobs where job_id = ${jobId} for key share),
+      added as (insert into dismissals select ${workerId}, job_id from job on conflict do nothing)
+    select from job`);
+
+export const deleteDismissal = (db, workerId, jobId) =>
+  db.run(sql`
+    with removed as (delete from dismissals where worker_id = ${workerId} and job_id = ${jobId})
+    select from open_jobs where job_id = ${jobId}`);
+
+/** The middle half of recent winning rates, from the latest few in each of the nine cells around a point. */
+export const winningRates = (db, { skillIds, lat, lng, since, fewestJobs }) =>
+  db.rows(sql`
+    select skill.id as skill_id, count(*) as jobs,
+      percentile_disc(0.25) within group (order by won.rate) as low,
+      percentile_disc(0.75) within group (order by won.rate) as high
+    from unnest(${skillIds}::text[]) skill (id), generate_series(-1, 1) north, generate_series(-1, 1) east,
+      lateral (
+        select rate from jobs
+        where skill_id = skill.id and rate_cell(pin_lat) = rate_cell(${lat}) + north
+          and rate_cell(pin_lng) = rate_cell(${lng}) + east and awarded_at > ${since}
+        order by awarded_at desc limit 20
+      ) won
+    group by skill.id having count(*) >= ${fewestJobs}`);

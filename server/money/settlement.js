@@ -1,0 +1,41 @@
+import { notify } from '../alerts/notifications.js';
+import { tellWorker } from '../core/live.js';
+import { found } from '../core/refusal.js';
+import { inTransaction } from '../core/transaction.js';
+import { lockPayout, updatePaymentsOfPayout, updatePayout } from './payoutSql.js';
+
+/** What each of the bank's words makes of a payout. Any other pairing is late or repeated news. */
+const NEXT_STATUS = {
+  processing: { paid: 'paid', refused: 'failed', reversed: 'reversed' },
+  paid: { reversed: 'reversed' },
+};
+
+export const announcePayout = (ctx, { id, workerId, status, amount, reason }) =>
+  tellWorker(ctx, workerId, 'payout:update', { id, status, amount, reason });
+
+export const settlePayout = (ctx, result) =>
+  inTransaction(ctx, async (tx) => {
+    const payout = found(await lockPayout(tx.db, result.payoutId));
+    const status = NEXT_STATUS[payout.status]?.[result.status];
+    if (payout.status === 'failed' && result.status === 'paid') {
+      tx.log.error({ payoutId: payout.id }, 'the bank reports as paid a payout that it had refused');
+    }
+    if (!status) return payout;
+
+    const now = tx.clock.now();
+    const isPaid = status === 'paid';
+    const outcome = isPaid ? { payoutRef: result.reference } : { reason: result.reason };
+    const settled = await updatePayout(tx.db, payout.id, {
+      status,
+      ...outcome,
+      settledAt: now,
+      sealedAccount: null,
+    });
+    const money = isPaid ? { status: 'paid' } : { status: 'available', payoutId: null };
+    await updatePaymentsOfPayout(tx.db, payout.id, { ...money, changedAt: now });
+
+    const params = { amount: settled.amount, reason: settled.reason };
+    await notify(tx, payout.workerId, { type: `payout_${status}`, targetId: payout.id, params });
+    announcePayout(tx, settled);
+    return settled;
+  });

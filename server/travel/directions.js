@@ -1,0 +1,33 @@
+import { kmBetween } from '../../rules/geo.js';
+import { estimatedTravelSeconds } from '../../rules/travel.js';
+import { checkStatus, findOwnJob } from '../jobs/changes.js';
+import { findWorker } from '../workers/sql.js';
+
+function straightLine(from, to, mode) {
+  const km = kmBetween(from, to);
+  return {
+    points: [from, to],
+    steps: [],
+    meters: Math.round(km * 1000),
+    seconds: estimatedTravelSeconds(km, mode),
+    estimated: true,
+  };
+}
+
+export async function routeToJob(ctx, workerId, jobId, { lat, lng, mode }) {
+  const [job, { language }] = await Promise.all([
+    findOwnJob(ctx.db, workerId, jobId),
+    findWorker(ctx.db, workerId),
+  ]);
+  checkStatus(job, 'awarded', 'en_route', 'arrived', 'in_progress');
+  const [from, to] = [
+    { lat, lng },
+    { lat: job.lat, lng: job.lng },
+  ];
+  try {
+    return { ...(await ctx.gateways.routing.route({ from, to, mode, language })), estimated: false };
+  } catch (error) {
+    ctx.log.warn({ err: error }, 'no route was found, so a straight line was sent');
+    return straightLine(from, to, mode);
+  }
+}

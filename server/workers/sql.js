@@ -1,0 +1,92 @@
+import sql from 'sql-template-tag';
+import { RELIABILITY } from '../../rules/reliability.js';
+import { assignments } from '../core/database.js';
+import { SWEEP_BATCH } from '../core/sweep.js';
+
+const WORKER = sql`
+  w.id, w.phone, w.name, w.dob, w.kyc_status, w.kyc_reject_reason, w.home_lat, w.home_lng, w.current_lat,
+  w.current_lng, w.location_source, w.radius_km, w.availability, w.online, w.language, w.travel_mode,
+  w.muted_kinds, w.consented_at, w.deletion_requested_at, w.purged_at, w.created_at`;
+
+/** A worker's whole record, summed over their skills. Join it laterally, with the worker as `w`. */
+export const TOTALS = sql`
+  select coalesce(sum(completed_jobs), 0) as completed_jobs, coalesce(sum(rating_count), 0) as rating_count,
+    sum(star_total)::float8 / nullif(sum(rating_count), 0) as rating
+  from skill_records where worker_id = w.id`;
+
+export const findWorker = (db, id) => db.row(sql`select ${WORKER} from workers w where id = ${id}`);
+
+export const lockWorker = (db, id) =>
+  db.row(sql`select ${WORKER}, w.recent_moves from workers w where id = ${id} for no key update`);
+
+export const updateWorker = (db, id, fields) =>
+  db.run(sql`update workers set ${assignments(fields)} where id = ${id}`);
+
+export const enrolWorker = (db, { phone, language = null, noticeVersion, now }) =>
+  db.row(sql`
+    insert into workers as w (phone, language, notice_version, consented_at, created_at)
+    values (${phone}, coalesce(${language}, 'en'), ${noticeVersion}, ${now}, ${now})
+    on conflict (phone) do update set
+      language = coalesce(${language}, w.language),
+      consented_at = case when w.notice_version >= excluded.notice_version then w.consented_at else ${now} end,
+      notice_version = greatest(w.notice_version, excluded.notice_version)
+    returning id, name`);
+
+export const languageOfPhone = async (db, phone) =>
+  (await db.row(sql`select language from workers where phone = ${phone}`))?.language;
+
+export const findWholeWorker = (db, id) =>
+  db.row(sql`
+    select ${WORKER}, totals.completed_jobs, totals.rating_count, totals.rating,
+      (select id from photos where worker_id = w.id) as photo_id,
+      (select json_build_object('method', method, 'masked', masked) from payout_accounts where worker_id = w.id)
+        as payout_account,
+      (select json_build_object('idType', id_type, 'idLast4', id_last4, 'payoutMethod', payout_method,
+          'payoutRef', payout_ref)
+        from kyc_records where worker_id = w.id) as kyc,
+      (select coalesce(json_agg(json_build_object('skillId', s.skill_id, 'hourlyRate', s.hourly_rate,
+          'badgeLevel', coalesce(r.level, 'none')) order by s.position), '[]')
+        from worker_skills s left join skill_records r using (worker_id, skill_id) where s.worker_id = w.id) as skills,
+      (select coalesce(json_agg(json_build_object('jobId', id, 'skillId', skill_id, 'mark', reliability_mark,
+          'at', ended_at)), '[]')
+        from (
+          select id, skill_id, reliability_mark, ended_at from jobs
+          where awarded_worker_id = w.id and ended_at is not null
+          order by ended_at desc, id desc limit ${RELIABILITY.jobsCounted}
+        ) counted where reliability_mark in ('late_cancel', 'no_show')) as reliability_marks
+    from workers w, lateral (${TOTALS}) totals where w.id = ${id}`);
+
+export async function replaceSkills(db, workerId, skills) {
+  const skillIds = skills.map((skill) => skill.skillId);
+  await db.run(sql`delete from worker_skills where worker_id = ${workerId} and skill_id <> all(${skillIds})`);
+  await db.run(sql`
+    insert into worker_skills (worker_id, skill_id, hourly_rate, position)
+    select ${workerId}::uuid, * from unnest(${skillIds}::text[], ${skills.map((skill) => skill.hourlyRate)}::int[])
+      with ordinality
+    on conflict (worker_id, skill_id) do update set hourly_rate = excluded.hourly_rate, position = excluded.position`);
+}
+
+export const hasSkill = async (db, workerId, skillId) =>
+  (await db.run(sql`select from worker_skills where worker_id = ${workerId} and skill_id = ${skillId}`)) > 0;
+
+export const replacePhoto = (db, workerId, jpeg) =>
+  db.run(sql`
+    insert into photos (worker_id, jpeg) values (${workerId}, ${jpeg})
+    on conflict (worker_id) do update set id = excluded.id, jpeg = excluded.jpeg`);
+
+export const findPhoto = (db, id) => db.row(sql`select jpeg from photos where id = ${id}`);
+
+export const onlineButUnseen = (db, since) =>
+  db.values(sql`
+    select id from workers w
+    where online and not exists (select from sessions where worker_id = w.id and last_used_at > ${since})
+    limit ${SWEEP_BATCH}`);
+
+export const markSeen = (db, workerIds, now) =>
+  db.run(sql`
+    update sessions set last_used_at = ${now} where id in (
+      select distinct on (worker_id) id from sessions where worker_id = any(${workerIds})
+      order by worker_id, last_used_at desc)`);
+
+export const takeOffDuty = (db, workerIds) =>
+  db.values(sql`update workers set online = false where id = any(${workerIds}) and online returning id`);
