@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+if (existsSync(`${ROOT}.env`)) process.loadEnvFile(`${ROOT}.env`);
+
+export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/kaampaas_dev';
+export const SERVER_PORT = Number(process.env.PORT || 4000);
+export const APP_PORT = Number(process.env.APP_PORT || 8081);
+
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };

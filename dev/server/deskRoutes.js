@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { isActive } from '../../rules/jobSteps.js';
+import { checkSession } from '../../server/auth/sessions.js';
+import { DONE } from '../../server/core/schemas.js';
+import { jobsUnderWay } from '../../server/jobs/sql.js';
+import { describeWorker } from '../../server/workers/me.js';
+import { postJobNear } from '../town/jobBoard.js';
+import { TEST_LOGINS } from '../town/people.js';
+
+const BLURRED_CARD = 'The photo of the card is blurred. Take it again in good light.';
+
+/** The worker signed in beside the desk, and the job that is most in hand. */
+async function whoIsAtTheDesk(ctx, token) {
+  const session = await checkSession(ctx, token).catch(() => null);
+  if (!session) return {};
+  const jobs = (await jobsUnderWay(ctx.db, session.workerId)).sort((a, b) => a.startAt - b.startAt);
+  return { worker: await describeWorker(ctx, session.workerId), job: jobs.find(isActive) ?? jobs[0] };
+}
+
+const ACTIONS = {
+  postJob: (server, { worker }, { km }) => postJobNear(server, worker, km),
+  asCustomer: (server, { job }, { action, ...body }) =>
+    server.partner.post(`/partner/jobs/${job.id}/${action}`, body),
+  decideKyc: (server, { worker }, { status }) =>
+    server.office.post(`/office/kyc/${worker.id}`, { status, reason: BLURRED_CARD }),
+  setPaused: (server, desk, { on }) => server.memory.set('paused', on),
+  setRivalWins: (server, desk, { on }) => server.memory.set('rivalWins', on),
+};
+
+export function addDeskRoutes(server) {
+  const { app, ctx, memory } = server;
+  const atTheDesk = (request) => whoIsAtTheDesk(ctx, request.headers.authorization?.replace('Bearer ', ''));
+
+  app.get('/dev/desk', async (request) => ({
+    ...(await atTheDesk(request)),
+    logins: TEST_LOGINS,
+    now: ctx.clock.now(),
+    bankMode: await server.bank.mode(),
+    networkCut: server.network.isCut(),
+    paused: (await memory.get('paused')) ?? false,
+    rivalWins: (await memory.get('rivalWins')) ?? false,
+  }));
+
+  const schema = { params: z.object({ action: z.enum(Object.keys(ACTIONS)) }), body: z.looseObject({}) };
+  app.post('/dev/desk/:action', { schema }, async (request, reply) => {
+    try {
+      await ACTIONS[request.params.action](server, await atTheDesk(request), request.body);
+      return DONE;
+    } catch (error) {
+      return reply.code(409).send({ code: 'desk_refused', message: error.message });
+    }
+  });
+}

@@ -1,0 +1,129 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { io } from 'socket.io-client';
+import { DATABASE_URL } from '../../dev/environment.js';
+import { createClient } from '../../dev/server/client.js';
+import { createDatabase, dropDatabase, withDatabaseName } from '../../dev/server/databases.js';
+import { startDevServer } from '../../dev/server/devServer.js';
+import { TOWN_CENTRE } from '../../dev/town/people.js';
+import { addPastJob, addWorker } from '../../dev/town/records.js';
+import { pointAt } from '../../rules/geo.js';
+import { HOUR_MS, MINUTE_MS } from '../../rules/indianTime.js';
+import { openSession } from '../../server/auth/sessions.js';
+
+/** Thursday, 9 in the morning in India. Every test starts here, so none depends on when it is run. */
+export const TEST_MORNING = '2027-01-07T09:00:00+05:30';
+
+export const throwawayDatabaseUrl = () =>
+  withDatabaseName(DATABASE_URL, `kaampaas_test_${randomUUID().slice(0, 8)}`);
+
+/**
+ * The real server on a throwaway database, with short ways to set a scene. No sweep runs unless the test
+ * moves the clock. Takes the options of `startDevServer`.
+ */
+export async function startWorld(options) {
+  const databaseUrl = throwawayDatabaseUrl();
+  await createDatabase(databaseUrl);
+  const server = await startDevServer({ databaseUrl, schedule: {}, ...options });
+  const { ctx, partner, url } = server;
+  await ctx.clock.moveTo(TEST_MORNING);
+  const sockets = [];
+  let lastPhone = 9_100_000_000 + randomInt(1000) * 100_000;
+
+  const world = {
+    ...server,
+    databaseUrl,
+    db: ctx.db,
+    anyone: createClient(url),
+    now: () => ctx.clock.now(),
+    fromNow: (ms) => new Date(ctx.clock.now().getTime() + ms),
+    /** Moves the clock on, and runs every sweep. */
+    pass: (ms) => server.moveClock(world.fromNow(ms)),
+    newPhone: () => String(++lastPhone),
+    codeSentTo: (phone) => /\d{6}/.exec(server.sms.messages.find(({ to }) => to.endsWith(phone)).text)[0],
+
+    /** A verified, online cleaner at the town's centre, as an API client. Takes the options of `addWorker`. */
+    async worker({ phone = world.newPhone(), ...details } = {}) {
+      const id = await addWorker(ctx, { phone, ...details });
+      const { token } = await openSession(ctx, { id });
+      return { id, phone, token, ...createClient(url, token) };
+    },
+
+    customer: (details) =>
+      partner.put(`/partner/customers/${randomUUID()}`, {
+        name: 'Anita R.',
+        phone: '9845012345',
+        verified: true,
+        ...details,
+      }),
+
+    /** Posts two hours of cleaning at ₹200, `km` from the town's centre, starting in two hours. */
+    job: async ({ km = 1, bearing = 40, ...details } = {}) =>
+      partner.post('/partner/jobs', {
+        customerId: details.customerId ?? (await world.customer()).id,
+        skillId: 'cleaning',
+        description: 'Sweep and mop a 2 BHK flat, and clean the kitchen counters.',
+        ...pointAt(TOWN_CENTRE, km, bearing),
+        approxArea: '5th Block',
+        address: 'Flat 302, Lake View Apartments, 7th Cross, 5th Block',
+        startAt: new Date(Math.floor(world.fromNow(2 * HOUR_MS) / (15 * MINUTE_MS)) * 15 * MINUTE_MS),
+        hours: 2,
+        offeredRate: 200,
+        ...details,
+      }),
+
+    asCustomer: (job, action, body) => partner.post(`/partner/jobs/${job.id}/${action}`, body),
+
+    /** Posts a job and takes it through the API as far as `stage`. Gives the customer's view of it. */
+    async jobAt(stage, worker, details) {
+      const job = await world.job(details);
+      const step = (name, body) => () => worker.post(`/jobs/${job.id}/${name}`, body);
+      const bid = await worker.post('/bids', { jobId: job.id, rate: job.offeredRate });
+      const stages = {
+        awarded: () => world.asCustomer(job, 'award', { bidId: bid.id }),
+        en_route: step('en_route'),
+        arrived: step('arrived', { lat: job.lat, lng: job.lng }),
+        in_progress: step('start', { code: job.startCode }),
+        finished: step('finish'),
+        completed: () => world.asCustomer(job, 'confirm'),
+        captured: () => world.asCustomer(job, 'capture', { captured: true }),
+      };
+      for (const take of Object.values(stages).slice(0, Object.keys(stages).indexOf(stage) + 1)) await take();
+      return partner.get(`/partner/jobs/${job.id}`);
+    },
+
+    /** A job done yesterday. Takes the options of `addPastJob`. */
+    pastJob: async (worker, details = {}) =>
+      addPastJob(ctx, {
+        workerId: worker.id,
+        customerId: details.customerId ?? (await world.customer()).id,
+        startAt: world.fromNow(-24 * HOUR_MS),
+        ...details,
+      }),
+
+    /** A connected socket. `heard` lists what it got, as `{ event, payload }`. */
+    async socket(token, namespace = '') {
+      const socket = io(url + namespace, {
+        auth: { token },
+        transports: ['websocket'],
+        forceNew: true,
+        reconnection: false,
+      });
+      sockets.push(socket);
+      socket.heard = [];
+      socket.onAny((event, payload) => socket.heard.push({ event, payload }));
+      await Promise.race([
+        once(socket, 'connect'),
+        once(socket, 'connect_error').then(([error]) => Promise.reject(error)),
+      ]);
+      return socket;
+    },
+
+    async close() {
+      for (const socket of sockets) socket.close();
+      await server.close();
+      await dropDatabase(databaseUrl);
+    },
+  };
+  return world;
+}
