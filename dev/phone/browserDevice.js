@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import manifest from '../../package.json';
+import { createPushChannel } from '../../src/services/pushChannel.js';
 import { DrawnMap } from './map/DrawnMap.js';
 import { Dialler } from './os/Dialler.js';
 import { openDialog } from './os/overlays.js';
@@ -57,5 +58,6 @@ export function createBrowserDevice({ serverUrl }) {
     },
     haptics: { success: async () => phone.set({ hapticCount: phone.get().hapticCount + 1 }) },
     crashReports: { report: (error) => console.error('Crash report:', error) },
+    createPushChannel,
   };
 }

@@ -12,11 +12,17 @@ const ATTEMPTS = [
 
 const bytesIn = (base64) => (base64.length * 3) / 4;
 
+function unreadable(cause) {
+  throw Object.assign(new Error('The file could not be read as a photo', { cause }), {
+    code: 'photo_unreadable',
+  });
+}
+
 // A decoded photo takes tens of megabytes, which a cheap phone can't wait for the collector to free.
 async function withRendered(context, work) {
   let image;
   try {
-    image = await context.renderAsync();
+    image = await context.renderAsync().catch(unreadable);
     return await work(image);
   } finally {
     image?.release();

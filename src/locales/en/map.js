@@ -1,0 +1,15 @@
+export default {
+  missing: 'This version of the app has no map.',
+  northIsUp: 'In a straight line. North is up.',
+  here: 'You are here',
+  metersAway: '{{meters}} m to the {{direction}}',
+  kmAway: '{{km}} km to the {{direction}}',
+  north: 'north',
+  northEast: 'north-east',
+  east: 'east',
+  southEast: 'south-east',
+  south: 'south',
+  southWest: 'south-west',
+  west: 'west',
+  northWest: 'north-west',
+};

@@ -1,0 +1,15 @@
+export default {
+  missing: 'ऐप के इस वर्ज़न में नक्शा नहीं है।',
+  northIsUp: 'यह सीधी दूरी है। उत्तर ऊपर की ओर है।',
+  here: 'आप यहीं हैं',
+  metersAway: '{{direction}} की ओर {{meters}} मीटर',
+  kmAway: '{{direction}} की ओर {{km}} किमी',
+  north: 'उत्तर',
+  northEast: 'उत्तर-पूर्व',
+  east: 'पूर्व',
+  southEast: 'दक्षिण-पूर्व',
+  south: 'दक्षिण',
+  southWest: 'दक्षिण-पश्चिम',
+  west: 'पश्चिम',
+  northWest: 'उत्तर-पश्चिम',
+};

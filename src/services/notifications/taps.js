@@ -1,0 +1,37 @@
+import notifee, { EventType } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createTapInbox } from './tapInbox.js';
+
+const LAUNCH_KEY = 'notifications.lastLaunch';
+
+const inbox = createTapInbox();
+const delivered = new Set();
+
+/** A notification's data with a mark for this showing, since one tap can be reported by two paths. */
+export const stamped = ({ id, data }) => ({ ...data, tapStamp: `${id}@${Date.now()}` });
+
+function receive(notification) {
+  const { tapStamp, ...data } = notification?.data ?? {};
+  if (!tapStamp || delivered.has(tapStamp)) return;
+  delivered.add(tapStamp);
+  inbox.deliver(data);
+}
+
+async function receiveEvent({ type, detail }) {
+  if (type === EventType.PRESS) receive(detail.notification);
+}
+
+async function receiveLaunch() {
+  const launch = await notifee.getInitialNotification();
+  const tapStamp = launch?.notification.data?.tapStamp;
+  // Android replays the launching tap when a killed app is reopened from Recents.
+  if (!tapStamp || tapStamp === (await AsyncStorage.getItem(LAUNCH_KEY))) return;
+  receive(launch.notification);
+  await AsyncStorage.setItem(LAUNCH_KEY, tapStamp);
+}
+
+notifee.onForegroundEvent(receiveEvent);
+notifee.onBackgroundEvent(receiveEvent);
+receiveLaunch();
+
+export const { onTap } = inbox;
