@@ -3,7 +3,8 @@ import { startQueue } from './core/queue.js';
 import { createVault } from './core/secrets.js';
 import { createHttpServer } from './http/httpServer.js';
 import { addRoutes } from './http/routes.js';
-import { acceptSockets, createSocketServer } from './sockets/socketServer.js';
+import { acceptSockets } from './sockets/admission.js';
+import { createSocketServer } from './sockets/socketServer.js';
 
 /**
  * Builds the server from what it is handed: a migrated database, a clock, the gateways (sms, bank,
@@ -20,11 +21,7 @@ export async function buildServer({ db, clock, gateways, settings, schedule = SC
   app.addHook('onReady', async () => {
     queue = await startQueue(ctx, { tasks: TASKS, schedule });
   });
-  // Dropping the connections, unlike disconnecting the sockets, makes phones try another process.
-  app.addHook('preClose', async () => void io.engine.close());
-  app.addHook('onClose', async () => {
-    await queue?.stop();
-    await io.close();
-  });
+  // These hooks run last to first, so the queue's last deliveries still have the sockets.
+  app.addHook('onClose', async () => queue?.stop());
   return { app, ctx };
 }

@@ -2,6 +2,7 @@ import { payLeavingWorkers, purgeAccounts } from './account/purge.js';
 import { deliverNotification, dropOldNotifications } from './alerts/notifications.js';
 import { textUnacknowledged } from './alerts/smsFallback.js';
 import { dropLapsedSignIns } from './auth/sessions.js';
+import { tidyQueue } from './core/queue.js';
 import { closeBidding, completeOverdueJobs, dropUntakenJobs, endMissedJobs } from './jobs/deadlines.js';
 import { announceJobGone } from './matching/announcements.js';
 import { chaseUncapturedPayments } from './money/payments.js';
@@ -14,7 +15,14 @@ export const TASKS = { deliverNotification, announceJobGone };
 
 /** Sweeps read the handed-in clock, and are safe to run twice or on two processes. */
 export const SCHEDULE = {
-  '* * * * *': { closeBidding, endMissedJobs, completeOverdueJobs, checkPayouts, textUnacknowledged },
+  '* * * * *': {
+    closeBidding,
+    endMissedJobs,
+    completeOverdueJobs,
+    checkPayouts,
+    textUnacknowledged,
+    tidyQueue,
+  },
   '*/10 * * * *': { chaseUncapturedPayments, restIdleWorkers, payLeavingWorkers, purgeAccounts },
   '7 * * * *': { dropLapsedSignIns, dropOldNotifications, dropOldPings, dropUntakenJobs },
 };

@@ -1,43 +1,57 @@
+import { existsSync } from 'node:fs';
 import { buildServer } from './app.js';
 import { openDatabase } from './core/database.js';
 import { migrate } from './core/migrate.js';
-import { createBankGateway } from './gateways/bank.js';
-import { createCallRelayGateway } from './gateways/callRelay.js';
-import { createRoutingGateway } from './gateways/routing.js';
-import { createSmsGateway } from './gateways/sms.js';
+import { opensStoredSecrets } from './core/storedSecrets.js';
+import { createGateways } from './gateways/gateways.js';
 import { readSettings } from './settings.js';
+
+// Under the 30 seconds after which most supervisors kill.
+const STOP_WITHIN_MS = 25_000;
 
 function refuseToStart(problems) {
   console.error(['Kaampaas cannot start. See .env.example.', ...problems].join('\n- '));
   process.exit(1);
 }
 
+/** On connections of its own, since a migration may take longer than a request's query is allowed. */
+async function prepareDatabase({ database, encryptionKey }) {
+  const db = openDatabase(database.url);
+  const migrations = await migrate(db);
+  if (!(await opensStoredSecrets(db, encryptionKey)))
+    refuseToStart(['ENCRYPTION_KEY is not the key that this database was written with']);
+  await db.close();
+  return migrations;
+}
+
+if (existsSync('.env')) process.loadEnvFile();
 const { settings, problems } = readSettings(process.env);
 if (problems) refuseToStart(problems);
 
+const databaseFailed = (error) =>
+  refuseToStart([`DATABASE_URL could not be reached and migrated: ${error.message || error.code}`]);
+const migrations = await prepareDatabase(settings).catch(databaseFailed);
+
 const db = openDatabase(settings.database.url, settings.database);
-const migrations = await migrate(db).catch((error) =>
-  refuseToStart([`DATABASE_URL could not be reached and migrated: ${error.message || error.code}`]),
-);
-
-const { app } = await buildServer({
-  db,
-  settings,
-  clock: { now: () => new Date() },
-  gateways: {
-    sms: createSmsGateway(settings.sms),
-    bank: createBankGateway(settings.bank),
-    callRelay: createCallRelayGateway(settings.callRelay),
-    routing: createRoutingGateway(settings.routing),
-  },
-});
+const clock = { now: () => new Date() };
+const { app } = await buildServer({ db, settings, clock, gateways: createGateways(settings) });
+await app.ready().catch(databaseFailed);
 app.log.info({ migrations }, 'the database is up to date');
-await app.listen(settings.listen).catch((error) => refuseToStart([`HOST and PORT: ${error.message}`]));
 
-for (const signal of ['SIGTERM', 'SIGINT']) {
-  process.once(signal, async () => {
-    app.log.info({ signal }, 'stopping');
-    await app.close();
-    await db.close();
-  });
+async function stop(signal) {
+  app.log.info({ signal }, 'stopping');
+  setTimeout(() => {
+    app.log.error('gave up waiting for a clean stop');
+    process.exit(1);
+  }, STOP_WITHIN_MS);
+  await app.close();
+  await db.close();
+  app.log.info('stopped');
+  process.exit(0);
 }
+
+// Ctrl-C under npm arrives twice.
+let stopping;
+for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop(signal)));
+
+await app.listen(settings.listen).catch((error) => refuseToStart([`HOST and PORT: ${error.message}`]));

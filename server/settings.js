@@ -11,40 +11,55 @@ const listOf = (item) =>
     .string()
     .transform((list) => list.split(',').map((entry) => entry.trim()))
     .pipe(z.array(item));
-const key = required.min(32, 'must be at least 32 characters');
+const wholeNumber = (min, max) =>
+  z
+    .string()
+    .transform(Number)
+    .refine((n) => Number.isInteger(n) && n >= min && n <= max, `must be a whole number, ${min} to ${max}`);
+const key = required.regex(/^[!-~]{32,}$/, 'must be at least 32 ASCII characters, with no space');
 const signingSecret = required.regex(
   /^whsec_(?:[A-Za-z\d+/]{4}){8,}(?:[A-Za-z\d+/]{2}==|[A-Za-z\d+/]{3}=)?$/,
   'must be whsec_ and at least 24 bytes in base64',
 );
-const safeUrl = required
-  .refine((address) => {
-    const url = URL.parse(address);
-    return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.test(url.hostname));
-  }, 'must be an https address, or http on this host')
-  .transform((address) => address.replace(/\/+$/, ''));
+const address = (isAllowed, message) =>
+  required
+    .transform((text) => URL.parse(text))
+    .refine((url) => url && isAllowed(url), { message, abort: true });
+const gatewayUrl = address(
+  ({ protocol, hostname }) => protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname)),
+  'must be an https address, or http on this host',
+)
+  .refine((url) => url.href === url.origin + url.pathname, 'must have no login, query or fragment')
+  .transform((url) => url.href.replace(/\/+$/, ''));
 
 const ENVIRONMENT = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  DATABASE_CONNECTIONS: z.coerce.number('must be a number').int().min(4).max(500).default(20),
+  DATABASE_CONNECTIONS: wholeNumber(4, 500).default(20),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number('must be a number').int().min(1).max(65535).default(8443),
-  PUBLIC_URL: required.pipe(z.url({ protocol: /^https$/, error: 'must be an https address' })),
+  PORT: wholeNumber(1, 65535).default(8443),
+  PUBLIC_URL: address(
+    ({ href, host }) => href === `https://${host}/`,
+    'must be an https address with no path',
+  ),
   TRUSTED_PROXIES: listOf(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or CIDR ranges'),
   ).optional(),
   ENCRYPTION_KEY: required.regex(/^[A-Za-z\d+/]{43}=$/, 'must be 32 bytes in base64'),
   PARTNER_KEY: key,
   OFFICE_KEY: key,
-  SMS_URL: safeUrl,
+  SMS_URL: gatewayUrl,
   SMS_SECRET: signingSecret,
-  BANK_URL: safeUrl,
+  BANK_URL: gatewayUrl,
   BANK_SECRET: signingSecret,
-  CALL_RELAY_URL: safeUrl,
+  CALL_RELAY_URL: gatewayUrl,
   CALL_RELAY_SECRET: signingSecret,
-  ROUTING_URL: safeUrl,
+  ROUTING_URL: gatewayUrl,
   SUPPORT_PHONE: required.regex(/^\+?\d{8,15}$/, 'must be a phone number, in digits'),
   ANDROID_CERT_FINGERPRINTS: listOf(
-    z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/i, 'must list SHA-256 fingerprints, as AB:CD:…'),
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must list SHA-256 fingerprints, as AB:CD:…'),
   ).default([]),
   APPLE_TEAM_ID: z
     .string()
@@ -82,13 +97,13 @@ export function readSettings(environment) {
     tlsProblem,
     given.OFFICE_KEY && given.OFFICE_KEY === given.PARTNER_KEY && 'OFFICE_KEY must differ from PARTNER_KEY',
   ].filter(Boolean);
-  if (problems.length > 0) return { problems };
+  if (problems.length > 0) return { problems: [...new Set(problems)] };
 
-  const { origin, hostname } = new URL(env.PUBLIC_URL);
+  const { origin, hostname } = env.PUBLIC_URL;
   const gateway = (name) => ({ url: env[`${name}_URL`], secret: env[`${name}_SECRET`] });
   return {
     settings: {
-      database: { url: env.DATABASE_URL, connections: env.DATABASE_CONNECTIONS },
+      database: { url: env.DATABASE_URL, connections: env.DATABASE_CONNECTIONS, queryTimeoutMs: 30_000 },
       listen: { host: env.HOST, port: env.PORT },
       publicUrl: origin,
       tls,

@@ -6,9 +6,6 @@ const { INT8, NUMERIC, DATE } = pg.types.builtins;
 const PARSERS = { [INT8]: Number, [NUMERIC]: Number, [DATE]: String };
 const types = { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format) };
 
-// pg looks only at $USER, which services and containers often leave unset.
-pg.defaults.user ??= userInfo().username;
-
 const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 const column = (name) => raw(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 
@@ -39,12 +36,18 @@ function queriesOn(client) {
   };
 }
 
-export function openDatabase(connectionString, { connections = 12 } = {}) {
+export function openDatabase(connectionString, { connections = 12, queryTimeoutMs } = {}) {
+  // pg looks only at $USER, which is often unset. A container's user may have no name to look up.
+  if (!URL.parse(connectionString)?.username) pg.defaults.user ??= userInfo().username;
   const pool = new pg.Pool({
     connectionString,
     types,
     max: connections,
     connectionTimeoutMillis: 10_000,
+    query_timeout: queryTimeoutMs,
+    // A connection that only listens would never learn that its other end has vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     idle_in_transaction_session_timeout: 30_000,
     options: '-c jit=off',
   });

@@ -1,8 +1,17 @@
+import pg from 'pg';
+
+// PostgreSQL quotes a value that it can't take. Its code and the stack say enough.
+const quotesData = (error) => error instanceof pg.DatabaseError && error.code.startsWith('22');
+
 // A URL, a header or a database error's detail can hold personal data, so logs take only these fields.
 const serializers = {
   req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
   res: (reply) => ({ status: reply.statusCode }),
-  err: (error) => ({ type: error?.name, code: error?.code, stack: error?.stack }),
+  err: (error) => ({
+    type: error?.name,
+    code: error?.code ?? error?.cause?.code,
+    stack: quotesData(error) ? error.stack.replace(error.message, error.routine) : error?.stack,
+  }),
 };
 
 export const loggerOptions = ({ level, stream }) => ({ level, stream, serializers });

@@ -1,5 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import sql from 'sql-template-tag';
+
+const RESTART_AFTER_MS = 500;
+// A delivery takes milliseconds, so one held this long has lost its process.
+const ABANDONED_AFTER_SECONDS = 30;
 
 /** Queues a task in the caller's transaction. A payload holds ids only, so a purge leaves nothing here. */
 export const enqueue = (db, task, payload) =>
@@ -7,9 +12,36 @@ export const enqueue = (db, task, payload) =>
     sql`select from graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json, max_attempts => 8)`,
   );
 
-/** `schedule` maps a cron pattern to the sweeps that run on it, each on one process at a time. */
-export function startQueue(ctx, { tasks, schedule }) {
-  const everyTask = Object.assign({}, tasks, ...Object.values(schedule));
+export const freeTasksHeldFor = (db, seconds) =>
+  db.run(sql`
+    select graphile_worker.force_unlock_workers(array_agg(locked_by)) from graphile_worker.jobs
+    where attempts < max_attempts and locked_at < now() - ${seconds} * interval '1 second'`);
+
+/** Left alone, the queue keeps a killed process's tasks locked for four hours, and failed ones for ever. */
+export async function tidyQueue({ db }) {
+  await freeTasksHeldFor(db, ABANDONED_AFTER_SECONDS);
+  await db.run(sql`
+    select from graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where attempts >= max_attempts))`);
+}
+
+function taskListFor(ctx, tasks, sweeps) {
+  const sweeping = new Set();
+
+  // Sweeps that wait on a stalled gateway would otherwise pile up, and leave no room for deliveries.
+  async function sweepOnce(name, abortSignal) {
+    if (sweeping.has(name)) return;
+    sweeping.add(name);
+    await sweeps[name]({ ...ctx, abortSignal }).finally(() => sweeping.delete(name));
+  }
+
+  return Object.fromEntries([
+    ...Object.keys(tasks).map((name) => [name, async (payload) => void (await tasks[name](ctx, payload))]),
+    ...Object.keys(sweeps).map((name) => [name, (_, { abortSignal }) => sweepOnce(name, abortSignal)]),
+  ]);
+}
+
+async function startRunner(ctx, { tasks, schedule }) {
   const cronItems = Object.entries(schedule).flatMap(([match, sweeps]) =>
     Object.keys(sweeps).map((task) => ({
       task,
@@ -17,17 +49,51 @@ export function startQueue(ctx, { tasks, schedule }) {
       options: { maxAttempts: 1, jobKey: task, priority: 1 },
     })),
   );
-  return run({
+  const logFailure = (level, message, { error, fatalError, job } = {}) =>
+    level === 'error' &&
+    ctx.log.error({ err: error ?? fatalError ?? new Error(message), task: job?.task_identifier }, 'queue');
+
+  const runner = await run({
     pgPool: ctx.db.pool,
     concurrency: 6,
     noHandleSignals: true,
-    logger: new Logger(() => (level, message) => level === 'error' && ctx.log.error(message)),
+    gracefulShutdownAbortTimeout: 0,
+    // Unbatched, a connection cut while a task is marked done is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    logger: new Logger(() => logFailure),
     parsedCronItems: parseCronItems(cronItems),
-    taskList: Object.fromEntries(
-      Object.entries(everyTask).map(([name, task]) => [
-        name,
-        async (payload) => void (await task(ctx, payload)),
-      ]),
-    ),
+    taskList: taskListFor(ctx, tasks, Object.assign({}, ...Object.values(schedule))),
   });
+  // It refuses to stop twice.
+  const stop = () => runner.stop().catch(() => {});
+  // A runner whose first fetch fails remembers that failure for good.
+  runner.events.once('worker:getJob:error', stop);
+  return { stop, ended: runner.promise };
+}
+
+/** `schedule` maps a cron pattern to its sweeps. A runner that a lost connection ends is replaced. */
+export async function startQueue(ctx, work) {
+  let runner = await startRunner(ctx, work);
+  let isStopping = false;
+
+  async function keepRunning() {
+    await runner.ended;
+    while (!isStopping) {
+      await sleep(RESTART_AFTER_MS);
+      runner = await startRunner(ctx, work).catch((error) => {
+        ctx.log.error({ err: error }, 'the queue could not restart');
+        return runner;
+      });
+      if (isStopping) await runner.stop();
+      await runner.ended;
+    }
+  }
+
+  const ended = keepRunning();
+  return {
+    async stop() {
+      isStopping = true;
+      await Promise.all([runner.stop(), ended]);
+    },
+  };
 }

@@ -10,10 +10,10 @@ const SERVICE_REFUSALS = {
   starts_too_soon: [400, 'A job must start more than 30 minutes from now.'],
   starts_too_late: [400, 'A job must start within a year.'],
   job_already_awarded: [409, 'This job has gone to another bid.'],
-
   job_not_completed: [409, 'The job is not completed yet.'],
   kyc_not_pending: [409, 'This worker has no KYC waiting for a decision.'],
   nothing_to_excuse: [409, 'This job carries no mark on reliability.'],
+  database_unavailable: [503, 'The database is not answering.'],
 };
 
 const REFUSALS = { ...WORKER_REFUSALS, ...SERVICE_REFUSALS };

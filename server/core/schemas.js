@@ -6,8 +6,16 @@ import { invalidInput } from './refusal.js';
 
 export const id = z.guid().toLowerCase();
 export const skillId = z.enum(SKILL_IDS);
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+
+// PostgreSQL's trigonometry fails with an underflow on an angle that is all but zero.
+const degrees = (most) =>
+  z
+    .number()
+    .min(-most)
+    .max(most)
+    .overwrite((angle) => (Math.abs(angle) < 1e-12 ? 0 : angle));
+export const latitude = degrees(90);
+export const longitude = degrees(180);
 export const point = { lat: latitude, lng: longitude };
 
 export const instant = z.iso

@@ -1,4 +1,5 @@
 import { Webhook } from 'standardwebhooks';
+import { jsonText } from '../core/schemas.js';
 
 /** POSTs JSON and gives the answer as `replySchema` reads it. Anything else throws, naming no content. */
 export async function postJson(url, body, { replySchema, timeoutMs, headers }) {
@@ -10,13 +11,13 @@ export async function postJson(url, body, { replySchema, timeoutMs, headers }) {
     redirect: 'error',
     signal: AbortSignal.timeout(timeoutMs),
   });
-  const answer = await response.json().catch(() => undefined);
+  const answer = await response.text();
   if (!response.ok) {
     throw Object.assign(new Error(`The gateway answered ${response.status}`), {
       final: response.status < 500,
     });
   }
-  const reply = replySchema.safeParse(answer);
+  const reply = jsonText(replySchema).safeParse(answer);
   if (!reply.success) throw new Error('The gateway answered outside its contract');
   return reply.data;
 }

@@ -5,6 +5,8 @@ import { postJson } from './httpCall.js';
 const COSTINGS = { walk: 'pedestrian', cycle: 'bicycle', scooter: 'motor_scooter' };
 const LOCALES = { en: 'en-US', hi: 'hi-IN' };
 const SHAPE_PRECISION = 6;
+// Left alone, Valhalla moves a point up to 35 km to a street it knows, and routes there instead.
+const NEAREST_STREET_METERS = 500;
 
 /** Valhalla's manoeuvre types, by the arrow that we draw. Any other goes straight on. */
 const TURNS = {
@@ -34,7 +36,11 @@ export function createRoutingGateway({ url, timeoutMs = 4000 }) {
   return {
     async route({ from, to, mode, language }) {
       const request = {
-        locations: [from, to].map(({ lat, lng }) => ({ lat, lon: lng })),
+        locations: [from, to].map(({ lat, lng }) => ({
+          lat,
+          lon: lng,
+          search_cutoff: NEAREST_STREET_METERS,
+        })),
         costing: COSTINGS[mode],
         language: LOCALES[language],
       };

@@ -8,14 +8,14 @@ const bearerToken = (request) => /^Bearer (.+)$/i.exec(request.headers.authoriza
 export function accessChecks(app, ctx) {
   const { partnerKey, officeKey, rateLimits } = ctx.settings;
 
-  function limit(max, keyGenerator) {
-    const count = app.createRateLimit({ max, keyGenerator, timeWindow: 60_000, cache: 100_000 });
+  function limit(options) {
+    const count = app.createRateLimit({ ...options, timeWindow: 60_000, cache: 100_000 });
     return async (request) => {
       if ((await count(request)).isExceeded) throw new Refusal('too_many_requests');
     };
   }
-  const limitAddress = limit(rateLimits.address, (request) => request.ip);
-  const limitWorker = limit(rateLimits.worker, (request) => request.workerId);
+  const limitAddress = limit({ max: rateLimits.address });
+  const limitWorker = limit({ max: rateLimits.worker, keyGenerator: (request) => request.workerId });
 
   const session = (options) => async (request) => {
     await limitAddress(request);

@@ -8,7 +8,9 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { replyWithError } from '../core/errorReplies.js';
 import { LIMITS } from '../core/limits.js';
 import { loggerOptions, logReply } from '../core/logging.js';
+import { proxyTest } from '../core/proxies.js';
 import { Refusal } from '../core/refusal.js';
+import { drainOnClose } from './draining.js';
 import { describeApi } from './openApi.js';
 
 function readJsonBodies(app) {
@@ -23,21 +25,24 @@ function readJsonBodies(app) {
 
 async function refusePlainHttp(request) {
   // A load balancer checks health directly, not through its own TLS.
-  if (request.protocol !== 'https' && request.url !== '/health') throw new Refusal('tls_required');
+  if (request.protocol !== 'https' && request.routeOptions.url !== '/health')
+    throw new Refusal('tls_required');
 }
 
 /** Fastify with everything that every route shares. */
 export async function createHttpServer({ clock, settings }) {
   const app = Fastify({
     https: settings.tls,
-    trustProxy: settings.trustedProxies ?? false,
+    trustProxy: settings.trustedProxies ? proxyTest(settings.trustedProxies) : false,
     logger: loggerOptions(settings.log),
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 180_000,
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
+  drainOnClose(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);

@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { accountRoutes } from '../account/routes.js';
 import { alertRoutes } from '../alerts/routes.js';
 import { passkeyRoutes } from '../auth/passkeyRoutes.js';
@@ -16,9 +15,11 @@ import { reviewRoutes } from '../reviews/routes.js';
 import { supportRoutes } from '../support/routes.js';
 import { travelRoutes } from '../travel/routes.js';
 import { workerRoutes } from '../workers/routes.js';
+import { healthRoutes } from './health.js';
 import { routeBuilder } from './routeBuilder.js';
 
 const FEATURES = [
+  healthRoutes,
   signInRoutes,
   passkeyRoutes,
   workerRoutes,
@@ -40,6 +41,5 @@ const FEATURES = [
 
 export function addRoutes(app, ctx) {
   const route = routeBuilder(app, ctx);
-  route.anyone('GET /health', { summary: 'Answers once the database does' }, () => ctx.db.run(sql`select`));
   for (const addFeature of FEATURES) addFeature(route, ctx);
 }

@@ -1,54 +1,26 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { checkSession, noteSeen } from '../auth/sessions.js';
-import { asRefusal } from '../core/errorReplies.js';
 import { LIMITS } from '../core/limits.js';
-import { PARTNER_NAMESPACE, sessionRoom, workerRoom } from '../core/live.js';
-import { Refusal } from '../core/refusal.js';
-import { sameSecret } from '../core/secrets.js';
-import { listenToWorker } from './workerEvents.js';
+import { PARTNER_NAMESPACE } from '../core/live.js';
+import { listeningPool } from './listeningPool.js';
 
+/** Unlike a disconnect, this makes clients come back by themselves, be checked again, and refetch. */
+function dropConnections(io) {
+  for (const namespace of ['/', PARTNER_NAMESPACE])
+    io.of(namespace).sockets.forEach((socket) => socket.conn.close());
+}
+
+/** Socket.IO on the app's own port, passing events between processes through PostgreSQL. */
 export function createSocketServer(app, db) {
+  const pool = listeningPool(db.pool, () => dropConnections(io));
   const errorHandler = (error) => app.log.error({ err: error }, 'sockets lost the database');
-  return new Server(app.server, {
+  const io = new Server(app.server, {
     serveClient: false,
     maxHttpBufferSize: LIMITS.socketMessageBytes,
-    adapter: createAdapter(db.pool, { errorHandler }),
+    adapter: createAdapter(pool, { errorHandler }),
   });
-}
-
-function isPlainBehindProxy({ settings }, { secure, headers }) {
-  return settings.trustedProxies && !secure && !/^(https|wss)$/.test(headers['x-forwarded-proto']);
-}
-
-const admit = (ctx, check) => async (socket, next) => {
-  const { token } = socket.handshake.auth;
-  try {
-    if (isPlainBehindProxy(ctx, socket.handshake)) throw new Refusal('tls_required');
-    socket.data = await check(typeof token === 'string' ? token : '');
-    next();
-  } catch (error) {
-    const refusal = asRefusal(error, ctx.log);
-    next(Object.assign(new Error(refusal.message), { data: refusal.toJSON() }));
-  }
-};
-
-export function acceptSockets(ctx) {
-  ctx.io.use(admit(ctx, (token) => checkSession(ctx, token)));
-  ctx.io.on('connection', (socket) => {
-    const { workerId, sessionId } = socket.data;
-    socket.join([workerRoom(workerId), sessionRoom(sessionId)]);
-    listenToWorker(ctx, socket);
-    socket.on('disconnect', (reason) => {
-      if (reason === 'server shutting down') return;
-      noteSeen(ctx, sessionId).catch((error) => ctx.log.warn({ err: error }, 'last seen was not saved'));
-    });
-  });
-
-  ctx.io.of(PARTNER_NAMESPACE).use(
-    admit(ctx, (token) => {
-      if (!sameSecret(token, ctx.settings.partnerKey)) throw new Refusal('wrong_key');
-      return {};
-    }),
-  );
+  // Phones move to another process while this one finishes its requests.
+  app.addHook('preClose', async () => void io.engine.close());
+  app.addHook('onClose', () => io.close().then(pool.close));
+  return io;
 }

@@ -5,6 +5,7 @@ import { asRefusal } from '../core/errorReplies.js';
 import { Refusal } from '../core/refusal.js';
 import { id, instant, parseInput, point, text } from '../core/schemas.js';
 import { recordPing } from '../travel/pings.js';
+import { minuteAllowance } from './allowance.js';
 
 const EVENTS = {
   'location:ping': {
@@ -19,35 +20,36 @@ const EVENTS = {
   },
 };
 
-function minuteAllowance(most) {
-  let used = 0;
-  let renewsAt = 0;
-  return function spend() {
-    if (performance.now() >= renewsAt) [used, renewsAt] = [0, performance.now() + 60_000];
-    if (++used > most) throw new Refusal('too_many_requests');
-  };
+function listenFor(ctx, socket, { event, mayAct, schema, handle }) {
+  const { workerId } = socket.data;
+  let previous = Promise.resolve();
+
+  async function answer(payload) {
+    if (!mayAct(workerId)) throw new Refusal('too_many_requests');
+    const input = parseInput(schema, payload);
+    // One at a time, so that what a phone sends is stored in the order it was sent.
+    const turn = previous.then(() => handle(ctx, workerId, input));
+    previous = turn.catch(() => {});
+    return { ok: true, ...(await turn) };
+  }
+
+  socket.on(event, async (...args) => {
+    const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
+    acknowledge(
+      await answer(args[0]).catch((error) => ({ ok: false, ...asRefusal(error, ctx.log).toJSON() })),
+    );
+  });
 }
 
-/** Each event is acknowledged with `{ ok: true, … }` or `{ ok: false, code, message }`. */
-export function listenToWorker(ctx, socket) {
-  for (const [event, { limit, schema, handle }] of Object.entries(EVENTS)) {
-    const spend = minuteAllowance(ctx.settings.rateLimits[limit]);
-    let previous = Promise.resolve();
-
-    async function answer(payload) {
-      spend();
-      const input = parseInput(schema, payload);
-      // One at a time, so that what a phone sends is stored in the order it was sent.
-      const turn = previous.then(() => handle(ctx, socket.data.workerId, input));
-      previous = turn.catch(() => {});
-      return { ok: true, ...(await turn) };
-    }
-
-    socket.on(event, async (...args) => {
-      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
-      acknowledge(
-        await answer(args[0]).catch((error) => ({ ok: false, ...asRefusal(error, ctx.log).toJSON() })),
-      );
-    });
-  }
+/**
+ * Gives a function that listens to one socket. Each event is acknowledged with `{ ok: true, … }` or
+ * `{ ok: false, code, message }`. Limits are the worker's, however many sockets they open.
+ */
+export function workerListener(ctx) {
+  const events = Object.entries(EVENTS).map(([event, { limit, ...spec }]) => ({
+    ...spec,
+    event,
+    mayAct: minuteAllowance(ctx.settings.rateLimits[limit]),
+  }));
+  return (socket) => events.forEach((spec) => listenFor(ctx, socket, spec));
 }

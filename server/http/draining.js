@@ -1,0 +1,19 @@
+const GRACE_MS = 12_000;
+
+/**
+ * Lets requests under way finish when the app closes, and then ends every connection. Node would wait
+ * for each keep-alive to lapse, and for phones that lost their signal to say goodbye.
+ */
+export function drainOnClose(app) {
+  const connections = new Set();
+  app.server.on('connection', (connection) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
+
+  app.addHook('preClose', async () => {
+    const reaper = setInterval(() => app.server.closeIdleConnections(), 100);
+    const deadline = setTimeout(() => connections.forEach((connection) => connection.destroy()), GRACE_MS);
+    app.server.once('close', () => [reaper, deadline].forEach(clearTimeout));
+  });
+}
