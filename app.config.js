@@ -2,10 +2,10 @@ import { withForegroundService } from './plugins/withForegroundService.js';
 import { withLightTheme } from './plugins/withLightTheme.js';
 import { withNotificationIcon } from './plugins/withNotificationIcon.js';
 import { withoutBackgroundFetch } from './plugins/withoutBackgroundFetch.js';
+import { APP_ID } from './rules/appId.js';
 import { checkedServerUrl } from './src/services/serverUrl.js';
 import { colors } from './src/styles/theme.js';
 
-const IDENTIFIER = 'in.kaampaas.worker';
 const BUILD_NUMBER = 1;
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
@@ -51,7 +51,7 @@ export default function appConfig() {
     },
 
     android: {
-      package: IDENTIFIER,
+      package: APP_ID,
       versionCode: BUILD_NUMBER,
       // Cached jobs hold customers' addresses, which must not reach a cloud backup.
       allowBackup: false,
@@ -71,7 +71,7 @@ export default function appConfig() {
     },
 
     ios: {
-      bundleIdentifier: IDENTIFIER,
+      bundleIdentifier: APP_ID,
       buildNumber: String(BUILD_NUMBER),
       userInterfaceStyle: 'light',
       associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,

@@ -12,7 +12,7 @@ jest.mock('expo-intent-launcher', () => ({
   },
 }));
 jest.mock('expo-linking');
-jest.mock('expo-application', () => ({ applicationId: 'in.kaampaas.worker' }));
+jest.mock('expo-application', () => ({ applicationId: 'app.kaampaas.worker' }));
 jest.mock('@notifee/react-native', () => ({
   getPowerManagerInfo: jest.fn(),
   isBatteryOptimizationEnabled: jest.fn(),
@@ -26,7 +26,7 @@ afterEach(() => jest.restoreAllMocks());
 test('Android opens the page asked for', async () => {
   for (const page of ['app', 'location', 'notifications']) await systemSettings.open(page);
   expect(startActivityAsync.mock.calls).toEqual([
-    ['app details', { data: 'package:in.kaampaas.worker' }],
+    ['app details', { data: 'package:app.kaampaas.worker' }],
     ['location source'],
   ]);
   expect(notifee.openNotificationSettings).toHaveBeenCalledTimes(1);

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { APP_ID } from '../../../rules/appId.js';
 import { ROOT, runExpo } from '../../bundles/runExpo.js';
 
 async function introspect(settings) {
@@ -26,9 +27,9 @@ const named = (elements, name) => elements.find(({ $ }) => ($['android:name'] ??
 const mapsKeyOf = ({ application }) =>
   named(application['meta-data'], 'com.google.android.geo.API_KEY')?.$['android:value'];
 
-test('both stores know the app by one identifier', () => {
-  assert.equal(bare.config.android.package, 'in.kaampaas.worker');
-  assert.equal(bare.config.ios.bundleIdentifier, 'in.kaampaas.worker');
+test('both stores know the app by the identifier that the server vouches for', () => {
+  assert.equal(bare.config.android.package, APP_ID);
+  assert.equal(bare.config.ios.bundleIdentifier, APP_ID);
 });
 
 test("the version is the package's", async () => {
