@@ -7,8 +7,11 @@ const LAUNCH_KEY = 'notifications.lastLaunch';
 const inbox = createTapInbox();
 const delivered = new Set();
 
+// Notifee refuses a whole notification for one null in its data.
+const withoutBlanks = (data) => Object.fromEntries(Object.entries(data).filter(([, value]) => value != null));
+
 /** A notification's data with a mark for this showing, since one tap can be reported by two paths. */
-export const stamped = ({ id, data }) => ({ ...data, tapStamp: `${id}@${Date.now()}` });
+export const stamped = ({ id, data = {} }) => ({ ...withoutBlanks(data), tapStamp: `${id}@${Date.now()}` });
 
 function receive(notification) {
   const { tapStamp, ...data } = notification?.data ?? {};

@@ -92,6 +92,12 @@ describe('alerts', () => {
     });
   });
 
+  test('an alert with no target is still shown', async () => {
+    const { notifications, shown } = await start();
+    await notifications.show({ ...ALERT, data: { type: 'test_alert', targetId: null } });
+    expect(shown().data.type).toBe('test_alert');
+  });
+
   test('a reminder is an inexact alarm, and one already due is not refused', async () => {
     const { notifications, native } = await start();
     const at = Date.now() + 3_600_000;
