@@ -9,18 +9,21 @@ import { replyWithError } from '../core/errorReplies.js';
 import { LIMITS } from '../core/limits.js';
 import { loggerOptions, logReply } from '../core/logging.js';
 import { proxyTest } from '../core/proxies.js';
-import { Refusal } from '../core/refusal.js';
+import { invalidInput, Refusal } from '../core/refusal.js';
 import { drainOnClose } from './draining.js';
 import { describeApi } from './openApi.js';
 
+/** An empty body is no body, whatever its type: axios names a form on a call that sends nothing. */
 function readJsonBodies(app) {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, source, next) => {
     // The bank signs the exact text that it sent.
     request.rawBody = source;
-    // Many clients name this type on a call that sends nothing.
     return source === '' ? next(null, undefined) : parse(request, source, next);
   });
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, source, next) =>
+    next(source === '' ? null : invalidInput('content-type', 'must be application/json')),
+  );
 }
 
 async function refusePlainHttp(request) {

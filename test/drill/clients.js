@@ -1,0 +1,75 @@
+import { randomInt } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { io } from 'socket.io-client';
+import { tlsClient } from '../support/production.js';
+
+const DOUBLED_ONE_IN = 5;
+const PASSING_TROUBLE = ['no_answer', 'server_error', 'too_many_requests'];
+const noAnswer = () => ({ code: 'no_answer' });
+
+/** Clients that repeat a call until it is answered, and sometimes send it twice at once. */
+export function stubbornClients({ environment, urls, record, signal }) {
+  const http = tlsClient(environment);
+
+  async function untilAnswered(attempt, server) {
+    const answer = await attempt(urls[server % urls.length]).catch(noAnswer);
+    record.count('calls made');
+    if (!PASSING_TROUBLE.includes(answer.code)) return answer;
+    record.count('calls repeated after a failure');
+    await sleep(randomInt(50, 250), null, { signal });
+    return untilAnswered(attempt, server + 1);
+  }
+
+  /** Gives the reply, or null for one of the `allowed` refusals. */
+  async function insist(name, attempt, allowed = []) {
+    const servers = randomInt(DOUBLED_ONE_IN) === 0 ? [0, 1] : [randomInt(2)];
+    record.count('calls doubled', servers.length - 1);
+    const answers = await Promise.all(servers.map((server) => untilAnswered(attempt, server)));
+    const unexpected = answers.find(({ code }) => code && !allowed.includes(code));
+    if (unexpected) throw new Error(`${name}: ${unexpected.code}`);
+    return answers.find(({ code }) => !code) ?? null;
+  }
+
+  const caller = (token) => (line, data, allowed) => {
+    const [method, url] = line.split(' ');
+    const headers = { authorization: `Bearer ${token}` };
+    return insist(
+      line,
+      async (baseURL) => (await http({ baseURL, method, url, data, headers })).data,
+      allowed,
+    );
+  };
+
+  /** A worker's phone. As the app does, it hears of awards on its socket, and refetches on each reconnect. */
+  function phone({ token, ...worker }, index) {
+    const call = caller(token);
+    const socket = io(urls[index % urls.length], {
+      auth: { token },
+      transports: ['websocket'],
+      ca: readFileSync(environment.TLS_CERT),
+      forceNew: true,
+      reconnectionDelayMax: 500,
+    });
+    const awardsHeard = new Map();
+    const hear = (way) => (notification) => {
+      if (notification.type !== 'job_awarded' || awardsHeard.has(notification.targetId)) return;
+      awardsHeard.set(notification.targetId, { way, id: notification.id });
+    };
+    socket.on('notification:new', ({ notification }) => hear('live')(notification));
+    socket.on('connect', () =>
+      call('GET /notifications').then(
+        ({ notifications }) => notifications.forEach(hear('on reconnecting')),
+        (error) => signal.aborted || record.breach('no call is refused unexpectedly', error.message),
+      ),
+    );
+    const emit = (event, payload) =>
+      insist(event, async () =>
+        socket.connected ? socket.timeout(15_000).emitWithAck(event, payload) : noAnswer(),
+      );
+    signal.addEventListener('abort', () => socket.close());
+    return { ...worker, call, emit, awardsHeard };
+  }
+
+  return { partner: caller(environment.PARTNER_KEY), phone };
+}

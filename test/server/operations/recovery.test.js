@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { after, test } from 'node:test';
+import { io } from 'socket.io-client';
+import sql from 'sql-template-tag';
+import { startDevServer } from '../../../dev/server/devServer.js';
+import { enqueue, freeTasksHeldFor, startQueue, tidyQueue } from '../../../server/core/queue.js';
+import { sweepEach } from '../../../server/core/sweep.js';
+import { eventually } from '../../support/eventually.js';
+import { cutConnections, whileDatabaseIsDown } from '../../support/outages.js';
+import { startWorld } from '../../support/world.js';
+
+const logs = [];
+const settings = { log: { level: 'error', stream: { write: (line) => logs.push(line) } } };
+const world = await startWorld({ settings });
+const { ctx, db, databaseUrl } = world;
+after(world.close);
+
+const queued = (task) => db.run(sql`select from graphile_worker.jobs where task_identifier = ${task}`);
+
+/** A task that counts its runs, and doesn't end until `finish` is called. */
+async function queueWithSlow(t, describeWork) {
+  const slow = { runs: 0 };
+  const finished = new Promise((resolve) => (slow.finish = resolve));
+  const queue = await startQueue(ctx, {
+    tasks: {},
+    schedule: {},
+    ...describeWork(() => (slow.runs++, finished)),
+  });
+  t.after(() => (slow.finish(), queue.stop()));
+  return slow;
+}
+
+test('a task whose process never comes back is run again, but not one that has only just begun', async (t) => {
+  const slow = await queueWithSlow(t, (stuck) => ({ tasks: { stuck } }));
+  await enqueue(db, 'stuck', {});
+  await eventually(() => assert.equal(slow.runs, 1));
+  await tidyQueue(ctx);
+  assert.equal(await db.run(sql`select from graphile_worker.jobs where locked_at is null`), 0);
+  await freeTasksHeldFor(db, 0);
+  await eventually(() => assert.equal(slow.runs, 2));
+});
+
+test('a task that failed for good is logged, and leaves the queue', async (t) => {
+  const queue = await startQueue(ctx, {
+    tasks: { doomed: () => db.run(sql`select ${'9876501234'}::int`) },
+    schedule: {},
+  });
+  t.after(queue.stop);
+  await db.run(sql`select from graphile_worker.add_job('doomed', max_attempts => 1)`);
+  await eventually(async () => assert.equal(await tidyQueue(ctx).then(() => queued('doomed')), 0));
+  const failure = logs.find((line) => line.includes('"task":"doomed"'));
+  assert.equal(JSON.parse(failure).err.code, '22003');
+  assert.doesNotMatch(failure, /9876501234/);
+});
+
+test('a slow sweep is not started again beside itself', async (t) => {
+  const slow = await queueWithSlow(t, (stalled) => ({ schedule: { '0 0 31 2 *': { stalled } } }));
+  for (let minute = 0; minute < 8; minute++) await enqueue(db, 'stalled', {});
+  await eventually(async () => assert.equal(await queued('stalled'), 1));
+  assert.equal(slow.runs, 1);
+});
+
+test('a stop ends a long sweep after the rows in hand', async () => {
+  const handled = [];
+  const long = (sweep) =>
+    sweepEach(sweep, [1, 2, 3, 4, 5, 6], (row) => (handled.push(row), once(sweep.abortSignal, 'abort')));
+  const queue = await startQueue(ctx, { tasks: {}, schedule: { '0 0 31 2 *': { long } } });
+  await enqueue(db, 'long', {});
+  await eventually(() => assert.ok(handled.length > 0));
+  await queue.stop();
+  assert.deepEqual(handled, [1, 2, 3, 4]);
+});
+
+test('the queue outlives a connection cut just as a task is marked done', async (t) => {
+  const slow = await queueWithSlow(t, (cutShort) => ({ tasks: { cutShort } }));
+  await enqueue(db, 'cutShort', {});
+  await eventually(() => assert.equal(slow.runs, 1));
+  await db.transaction(async (tx) => {
+    // Until this commits it holds the task's row, so the statement that marks it done waits to be cut.
+    await freeTasksHeldFor(tx, 0);
+    slow.finish();
+    await eventually(async () => assert.ok(await cutConnections(databaseUrl, sql`wait_event_type = 'Lock'`)));
+  });
+  await eventually(async () => assert.equal(await queued('cutShort'), 0));
+  await enqueue(db, 'cutShort', {});
+  await eventually(async () => assert.equal(await queued('cutShort'), 0));
+});
+
+test("a handshake passed between processes doesn't hold its token", async () => {
+  const { token } = await world.worker();
+  await world.socket(token);
+  const handshakes = (await ctx.io.fetchSockets()).map(({ handshake }) => handshake);
+  assert.ok(handshakes.length > 0 && !JSON.stringify(handshakes).includes(token));
+});
+
+test('after an outage phones come back by themselves, events cross processes, and the pool is whole', async (t) => {
+  const worker = await world.worker();
+  const missedEvents = once(await world.socket(worker.token), 'disconnect');
+  const options = { auth: { token: worker.token }, transports: ['websocket'], reconnectionDelayMax: 100 };
+  const latecomer = io(world.url, { ...options, forceNew: true, autoConnect: false });
+  t.after(() => latecomer.close());
+
+  await whileDatabaseIsDown(databaseUrl, () => once(latecomer.connect().io, 'close'));
+  assert.equal((await missedEvents)[0], 'transport close');
+
+  const other = await startDevServer({ databaseUrl, schedule: {}, settings });
+  t.after(other.close);
+  await eventually(() => assert.ok(latecomer.connected));
+  other.ctx.io.emit('me:update', { from: 'the other process' });
+  assert.deepEqual(await once(latecomer, 'me:update'), [{ from: 'the other process' }]);
+  // One connection listens for the sockets, and one for the queue.
+  await eventually(() => assert.equal(db.pool.totalCount - db.pool.idleCount, 2));
+});

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import sql, { raw } from 'sql-template-tag';
+import { DAY_MS } from '../../../rules/indianTime.js';
+import { eventually } from '../../support/eventually.js';
+import { SAMPLE_EVENTS, setScene } from '../../support/sampleCalls.js';
+import { startWorld } from '../../support/world.js';
+
+const SWEPT = [
+  ...['sign_in_codes', 'sessions', 'passkey_challenges', 'notifications', 'location_pings'],
+  ...['open_jobs', 'dismissals', 'alert_targets'],
+];
+/** These grow only with the people served and the work done. */
+const KEPT = [
+  ...['workers', 'worker_skills', 'skill_records', 'photos', 'kyc_records', 'payout_accounts', 'passkeys'],
+  ...['customers', 'jobs', 'bids', 'reviews', 'chat_messages', 'tickets', 'ticket_messages'],
+  ...['payments', 'payment_log', 'payouts', 'invoice_counters'],
+];
+const LIBRARIES_OWN = ['migrations', 'socket_io_attachments'];
+
+const world = await startWorld();
+after(world.close);
+
+async function holdingRows(tables) {
+  const counts = await Promise.all(tables.map((table) => world.db.run(sql`select from ${raw(table)}`)));
+  return tables.filter((table, index) => counts[index] > 0);
+}
+
+test('every table is either swept or kept on purpose', async () => {
+  const tables = await world.db.values(sql`select tablename from pg_tables where schemaname = 'public'`);
+  assert.deepEqual(tables.sort(), [...SWEPT, ...KEPT, ...LIBRARIES_OWN].sort());
+});
+
+test('the sweeps spare what is fresh, and in time leave only the record of work done', async () => {
+  const scene = await setScene(world);
+  const untaken = await world.job({ startAt: world.fromNow(DAY_MS) });
+  await scene.worker.post('/bids', { jobId: untaken.id, rate: 200 });
+  await scene.worker.put(`/jobs/${(await world.job()).id}/dismissal`);
+  await world.anyone.post('/auth/otp', { phone: world.newPhone() });
+  await world.anyone.post('/auth/passkey/options');
+  const socket = await world.socket(scene.worker.token);
+  await socket.emitWithAck('location:ping', SAMPLE_EVENTS['location:ping'](scene));
+  socket.close();
+  await eventually(() => assert.equal(world.ctx.io.engine.clientsCount, 0));
+
+  await world.pass(0);
+  assert.deepEqual(await holdingRows(SWEPT), SWEPT);
+  // Each deadline that passes sends a notification, which then has to grow old in turn.
+  for (const days of [2, 3, 91]) await world.pass(days * DAY_MS);
+  assert.deepEqual(await holdingRows(SWEPT), []);
+  assert.deepEqual(await world.db.values(sql`select id from jobs union select job_id from bids`), [
+    scene.job.id,
+  ]);
+});
