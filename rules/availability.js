@@ -13,6 +13,9 @@ export const DAY_PARTS = {
   night: { start: '22:00', end: '06:00' },
 };
 
+export const isSameSlot = (one, other) =>
+  one.weekday === other.weekday && one.start === other.start && one.end === other.end;
+
 export const clockMinutes = (clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 
 function slotRanges({ weekday, start, end }) {

@@ -15,7 +15,15 @@ export const ID_TYPES = ['aadhaar', 'pan'];
 
 const AGE = { min: 18, max: 110 };
 
-export const tidyName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+// The two joiners stay, since they shape the letters of Indian scripts.
+const INVISIBLE_MARKS = /(?!\u200c|\u200d)\p{Cf}/gu;
+
+export const tidyName = (text) =>
+  text
+    .replace(INVISIBLE_MARKS, '')
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 
 /** Each `…Problem` gives the refusal code that names what is wrong, or null. */
 export function nameProblem(name) {

@@ -18,3 +18,5 @@ export const billableHours = (job, minutes) =>
 
 /** Exact, because rates are whole rupees and hours are quarters. */
 export const payInPaise = (rate, hours) => rate * hours * 100;
+
+export const payAfter = (job, minutes) => payInPaise(job.rate, billableHours(job, minutes));

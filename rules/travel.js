@@ -1,3 +1,6 @@
+import { MINUTE_MS, SECOND_MS, toMs } from './indianTime.js';
+
+const SPARE_MS = 5 * MINUTE_MS;
 const KM_PER_HOUR = { walk: 4.8, cycle: 13, scooter: 22 };
 // Streets are longer than the straight line.
 const DETOUR = 1.3;
@@ -9,3 +12,9 @@ export const estimatedTravelSeconds = (km, mode) => Math.round(((km * DETOUR) / 
 
 export const estimatedTravelMinutes = (km, mode) =>
   Math.max(1, Math.round(estimatedTravelSeconds(km, mode) / 60));
+
+/** When to leave so as to arrive a little early, on a round five minutes. */
+export function leaveBy({ startAt }, travelSeconds) {
+  const latest = toMs(startAt) - travelSeconds * SECOND_MS - SPARE_MS;
+  return Math.floor(latest / SPARE_MS) * SPARE_MS;
+}

@@ -1,10 +1,17 @@
-const DEVANAGARI_ZERO = 0x966;
+// Devanagari, Bengali, Gurmukhi, Gujarati, Odia, Tamil, Telugu, Kannada and Malayalam.
+const INDIAN_DIGITS = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
+// In each of these scripts, zero's code point ends in hexadecimal 6.
+const westernDigit = (digit) => (digit.charCodeAt(0) % 16) - 6;
+
+const CURRENCY = '(?:₹|rs\\.?|inr|rupees?|र[ुू](?:प(?:ये|ए|या)|[.॰])?)?';
+const FIGURE = '(\\d{1,9}|\\d{1,2}(?:,\\d\\d)*,\\d{3})(?:\\.0{0,2})?';
+const RUPEES = new RegExp(`^${CURRENCY}${FIGURE}${CURRENCY}(?:/(?:-|hr|hour|घंटा))?$`, 'i');
 
 /** What was typed or pasted, with Western digits and without spaces or invisible marks. */
 export const compactText = (text) =>
   text
     .normalize('NFKC')
-    .replace(/[०-९]/g, (digit) => digit.charCodeAt(0) - DEVANAGARI_ZERO)
+    .replace(INDIAN_DIGITS, westernDigit)
     .replace(/[\s\p{Cf}]/gu, '');
 
 /** A number such as a code or an account number, without its separators. Anything else stays. */
@@ -21,12 +28,17 @@ export function readPhone(text) {
 
 /** Whole rupees from "₹1,200", "Rs. 250/-" or "२००". Null if it is anything else. */
 export function readRupees(text) {
-  const amount =
-    /^(?:₹|rs\.?|inr|रु\.?)?(\d{1,9}|\d{1,2}(?:,\d\d)*,\d{3})(?:\.00?)?(?:\/-|₹|rs\.?|रुपये|रु\.?)?$/i.exec(
-      compactText(text),
-    );
+  const amount = RUPEES.exec(compactText(text));
   return amount ? Number(amount[1].replace(/,/g, '')) : null;
 }
 
 /** Text limits count code points, so an emoji or a Devanagari sign costs one. */
 export const textLength = (text) => [...text].length;
+
+/** A code as typed so far, or picked out of a pasted SMS. Null if there are more digits than a code has. */
+export function readCode(text, length) {
+  const numbers = compactDigits(text).match(/\d+/g) ?? [];
+  const whole = numbers.filter((number) => number.length === length);
+  if (whole.length === 1) return whole[0];
+  return numbers.join('').length <= length ? numbers.join('') : null;
+}
