@@ -9,6 +9,7 @@ export async function recordsAbout(db, id) {
         cancel_reason, reliability_mark
       from jobs where awarded_worker_id = ${id} order by start_at`,
     bids: sql`select job_id, rate, note, status, created_at from bids where worker_id = ${id} order by seq`,
+    hiddenJobs: sql`select job_id from dismissals where worker_id = ${id}`,
     payments: sql`
       select job_id, invoice_no, hours, rate, amount, status, earned_at from payments
       where worker_id = ${id} order by earned_at`,

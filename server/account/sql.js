@@ -27,7 +27,7 @@ export const leaversWithBalance = (db, refusedSince) =>
       and exists (select from payments where worker_id = w.id and status = 'available')
       and not exists (
         select from payouts where worker_id = w.id and status in ('failed', 'reversed')
-          and settled_at > greatest(${refusedSince}, w.deletion_requested_at))
+          and settled_at >= greatest(${refusedSince}, w.deletion_requested_at))
     limit ${SWEEP_BATCH}`);
 
 /** Leaves an empty row that ties unpaid money to the encrypted payout account, and nothing else. */
@@ -54,12 +54,8 @@ export async function erasePersonalData(db, { id, phone }, now) {
   for (const erasure of erasures) await db.run(erasure);
 }
 
-/** Their payments and payouts stay, tied to no one. A bank's reference would lead back to them. */
+/** Their payments and payouts stay, tied to no one. */
 export const deletePaidUpLeavers = (db) =>
   db.run(sql`
-    with gone as (
-      delete from workers w where deletion_requested_at is not null and purged_at is not null
-        and not exists (select from payments where worker_id = w.id and status <> 'paid')
-      returning id
-    )
-    update payouts set payout_ref = null, reason = null where worker_id in (select id from gone)`);
+    delete from workers w where deletion_requested_at is not null and purged_at is not null
+      and not exists (select from payments where worker_id = w.id and status <> 'paid')`);

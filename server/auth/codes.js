@@ -5,7 +5,7 @@ import { smsText } from '../alerts/smsTexts.js';
 import { Refusal } from '../core/refusal.js';
 import { randomDigits } from '../core/secrets.js';
 import { commitThenRefuse, inTransaction } from '../core/transaction.js';
-import { codesSince, deleteCode, insertCode, lockPhone, updateCode } from './sql.js';
+import { codesSince, deleteUntriedCode, insertCode, lockPhone, updateCode } from './sql.js';
 
 async function lastHoursCodes({ db, clock }, phone) {
   await lockPhone(db, phone);
@@ -40,8 +40,11 @@ export async function sendCode(ctx, phone, language) {
     await ctx.gateways.sms.send({ id, to: phone, text: smsText('code', language, { code }) });
   } catch (error) {
     ctx.log.error({ err: error }, 'a sign-in code could not be sent');
-    // Our outage must not use up the worker's five codes.
-    await deleteCode(ctx.db, id);
+    // Our outage must not use up the worker's five codes, nor give anyone guesses that are never counted.
+    await inTransaction(ctx, async ({ db }) => {
+      await lockPhone(db, phone);
+      await deleteUntriedCode(db, id);
+    });
     throw new Refusal('sms_unavailable');
   }
 }

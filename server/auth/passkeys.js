@@ -42,9 +42,13 @@ async function verified(verify, { db, clock, settings }, workerId, options) {
   return result;
 }
 
+function checkRoomBeside(held) {
+  if (held.length >= MOST_PASSKEYS) throw new Refusal('passkey_limit', { most: MOST_PASSKEYS });
+}
+
 export async function beginAddingPasskey(ctx, workerId) {
   const [worker, held] = await Promise.all([findWorker(ctx.db, workerId), passkeysOf(ctx.db, workerId)]);
-  if (held.length >= MOST_PASSKEYS) throw new Refusal('passkey_limit', { most: MOST_PASSKEYS });
+  checkRoomBeside(held);
   const options = await generateRegistrationOptions({
     rpName: 'Kaampaas',
     rpID: ctx.settings.passkeys.domain,
@@ -58,6 +62,7 @@ export async function beginAddingPasskey(ctx, workerId) {
 }
 
 export async function addPasskey(ctx, workerId, response) {
+  checkRoomBeside(await passkeysOf(ctx.db, workerId));
   const { registrationInfo } = await verified(verifyRegistrationResponse, ctx, workerId, { response });
   const { id, publicKey, counter } = registrationInfo.credential;
   const passkey = { credentialId: id, workerId, publicKey, counter, createdAt: ctx.clock.now() };

@@ -16,7 +16,8 @@ export const insertCode = (db, code) =>
 export const updateCode = (db, id, fields) =>
   db.run(sql`update sign_in_codes set ${assignments(fields)} where id = ${id}`);
 
-export const deleteCode = (db, id) => db.run(sql`delete from sign_in_codes where id = ${id}`);
+export const deleteUntriedCode = (db, id) =>
+  db.run(sql`delete from sign_in_codes where id = ${id} and wrong_tries = 0 and not used`);
 
 export const insertSession = (db, session) => db.run(sql`insert into sessions ${columnsAndValues(session)}`);
 

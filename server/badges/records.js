@@ -1,13 +1,24 @@
-import { averageOf, averageStanding, badgeLevel, nextRung } from '../../rules/badges.js';
+import {
+  averageOf,
+  averageStanding,
+  BADGE_LADDER,
+  badgeLevel,
+  badgeRank,
+  nextRung,
+} from '../../rules/badges.js';
 import { notify } from '../alerts/notifications.js';
 import { tellWorker } from '../core/live.js';
 import { certificateUrl } from './certificates.js';
 import { growRecord, recordsOfSkills, updateRecord } from './sql.js';
 
+// An average that reaches 4.0 late can earn several levels at once.
+const datedUpTo = (level, now) =>
+  Object.fromEntries(BADGE_LADDER.slice(0, badgeRank(level)).map((rung) => [rung.level, now]));
+
 async function changeLevel(tx, key, record, level) {
   const isFirstTime = level !== 'none' && !record.earnedAt[level];
   const firstEarned = isFirstTime && {
-    earnedAt: { ...record.earnedAt, [level]: tx.clock.now() },
+    earnedAt: { ...datedUpTo(level, tx.clock.now()), ...record.earnedAt },
     uncelebrated: true,
   };
   await updateRecord(tx.db, key, { level, ...firstEarned });

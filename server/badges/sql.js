@@ -34,11 +34,13 @@ export const recordsOfSkills = (db, workerId) =>
 /** Keeps a token that is already there, so that certificates handed out earlier stay good. */
 export const ensureCertificate = (db, { workerId, skillId }, token) =>
   db.row(sql`
-    update skill_records set certificate_token = coalesce(certificate_token, ${token})
-    where worker_id = ${workerId} and skill_id = ${skillId} and level <> 'none' returning certificate_token`);
+    update skill_records r set certificate_token = coalesce(certificate_token, ${token})
+    where worker_id = ${workerId} and skill_id = ${skillId} and level <> 'none'
+      and exists (select from worker_skills where worker_id = r.worker_id and skill_id = r.skill_id)
+    returning certificate_token`);
 
 export const findCertified = (db, token) =>
   db.row(sql`
-    select w.name, w.language, skill_id, ${RECORD}
+    select w.name, skill_id, ${RECORD}
     from skill_records r join worker_skills using (worker_id, skill_id) join workers w on w.id = worker_id
     where r.certificate_token = ${token} and w.deletion_requested_at is null and w.kyc_status = 'verified'`);

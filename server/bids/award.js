@@ -4,6 +4,7 @@ import { tellWorker } from '../core/live.js';
 import { enqueue } from '../core/queue.js';
 import { found, Refusal } from '../core/refusal.js';
 import { saveJob } from '../jobs/changes.js';
+import { checkCustomerVerified } from '../jobs/posting.js';
 import { lockWorker } from '../workers/sql.js';
 import { announceBid, checkNoOverlap, closePendingBids } from './bids.js';
 import { decideBid, findBid, lockBidsForAward } from './sql.js';
@@ -22,6 +23,7 @@ export async function awardJob(tx, job, { bidId }) {
   const now = tx.clock.now();
   if (job.awardedAt) throw new Refusal('job_already_awarded');
   if (!isBiddingOpen(job, now)) throw new Refusal('bidding_closed');
+  await checkCustomerVerified(tx.db, job.customerId);
 
   await lockWorker(tx.db, workerId);
   await checkNoOverlap(tx.db, workerId, job);

@@ -30,6 +30,7 @@ export const placeBid = (ctx, workerId, { id = randomUUID(), jobId, rate, note }
 
     await lockVerifiedWorker(tx.db, workerId);
     const now = tx.clock.now();
+    if (job.awardedWorkerId === workerId) throw new Refusal('bid_already_decided', { status: 'won' });
     checkOnOffer(job, now);
     if (!(await hasSkill(tx.db, workerId, job.skillId))) throw new Refusal('skill_missing');
     const problem = bidProblem(rate, job.offeredRate);

@@ -1,6 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { BADGE_LEVELS } from '../../rules/badges.js';
 import { columnsAndValues } from '../core/database.js';
+import { isoTime } from '../core/isoTime.js';
 import { PAGE_SIZE } from '../core/paging.js';
 import { TOTALS } from '../workers/sql.js';
 
@@ -34,8 +35,8 @@ export const lockBidsForAward = (db, { jobId, workerId }) =>
 export const bidsOfWorker = (db, workerId, after) =>
   db.rows(sql`
     select ${BID}, json_build_object('id', j.id, 'skillId', j.skill_id, 'approxArea', j.approx_area,
-      'startAt', j.start_at, 'hours', j.hours, 'offeredRate', j.offered_rate, 'lat', j.pin_lat, 'lng', j.pin_lng,
-      'customerName', c.name, 'customerRating', c.rating) as job
+      'startAt', ${isoTime(sql`j.start_at`)}, 'hours', j.hours, 'offeredRate', j.offered_rate,
+      'lat', j.pin_lat, 'lng', j.pin_lng, 'customerName', c.name, 'customerRating', c.rating) as job
     from bids b join jobs j on j.id = b.job_id join customers c on c.id = j.customer_id
     where b.worker_id = ${workerId} ${after ? sql`and (b.status = 'pending', b.seq) < (${after[0]}, ${after[1]})` : empty}
     order by b.status = 'pending' desc, b.seq desc limit ${PAGE_SIZE + 1}`);

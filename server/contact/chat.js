@@ -12,18 +12,12 @@ export function checkContactOpen({ clock }, job) {
 
 async function send(tx, job, sender, { id = randomUUID(), text }) {
   const earlier = await findMessage(tx.db, id);
-  if (earlier) return found(earlier.jobId === job.id && earlier);
+  if (earlier) return found(earlier.jobId === job.id && earlier.from === sender && earlier);
   checkContactOpen(tx, job);
 
   const isToWorker = sender === 'customer';
-  const message = await insertMessage(tx.db, {
-    id,
-    jobId: job.id,
-    sender,
-    text,
-    unread: isToWorker,
-    at: tx.clock.now(),
-  });
+  const fields = { id, jobId: job.id, sender, text, unread: isToWorker, at: tx.clock.now() };
+  const message = found(await insertMessage(tx.db, fields));
   if (isToWorker) await notify(tx, job.awardedWorkerId, aboutJob('chat_message', job, { text }));
   tellWorker(tx, job.awardedWorkerId, 'chat:message', message);
   tellPartner(tx, 'chat:message', message);

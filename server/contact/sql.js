@@ -4,7 +4,9 @@ import { columnsAndValues } from '../core/database.js';
 const MESSAGE = sql`id, seq, job_id, sender as "from", text, at`;
 
 export const insertMessage = (db, message) =>
-  db.row(sql`insert into chat_messages ${columnsAndValues(message)} returning ${MESSAGE}`);
+  db.row(
+    sql`insert into chat_messages ${columnsAndValues(message)} on conflict do nothing returning ${MESSAGE}`,
+  );
 
 export const findMessage = (db, id) => db.row(sql`select ${MESSAGE} from chat_messages where id = ${id}`);
 

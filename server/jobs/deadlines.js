@@ -4,6 +4,7 @@ import { capReachedAt, SELF_CONFIRM_MS } from '../../rules/jobSteps.js';
 import { OVERTIME_CAP_HOURS } from '../../rules/pay.js';
 import { aboutJob, notify } from '../alerts/notifications.js';
 import { closePendingBids } from '../bids/bids.js';
+import { enqueue } from '../core/queue.js';
 import { sweepEach } from '../core/sweep.js';
 import { openTicketFor } from '../support/tickets.js';
 import { saveCancelled } from './cancelling.js';
@@ -27,6 +28,7 @@ export async function closeBidding(ctx) {
     if (job.status !== 'open') return;
     await saveCancelled(tx, job, { cancelledBy: 'system', cancelReason: 'not_awarded' });
     await closePendingBids(tx, job, 'expired');
+    await enqueue(tx.db, 'announceJobGone', { jobId: job.id });
   });
 }
 

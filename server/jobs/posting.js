@@ -27,6 +27,10 @@ export function newJob(posted, now) {
   };
 }
 
+export async function checkCustomerVerified(db, customerId) {
+  if (!(await shareCustomer(db, customerId))?.verified) throw new Refusal('customer_not_verified');
+}
+
 export async function postJob(ctx, { id = randomUUID(), ...posted }) {
   await inTransaction(ctx, async (tx) => {
     const earlier = await findJob(tx.db, id);
@@ -34,8 +38,7 @@ export async function postJob(ctx, { id = randomUUID(), ...posted }) {
     if (earlier) throw new Refusal('id_in_use');
 
     const now = tx.clock.now();
-    if (!(await shareCustomer(tx.db, posted.customerId))?.verified)
-      throw new Refusal('customer_not_verified');
+    await checkCustomerVerified(tx.db, posted.customerId);
     if (now >= biddingClosesAt(posted)) throw new Refusal('starts_too_soon');
     if (posted.startAt - now > FARTHEST_START_MS) throw new Refusal('starts_too_late');
     const job = await insertJob(tx.db, newJob({ id, ...posted }, now));

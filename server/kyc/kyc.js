@@ -6,7 +6,7 @@ import { found, Refusal } from '../core/refusal.js';
 import { inTransaction } from '../core/transaction.js';
 import { findWorker, lockWorker, updateWorker } from '../workers/sql.js';
 import { sealPayoutAccount } from './payoutAccount.js';
-import { closeKycRecord, replaceKycRecord, savePayoutAccount, sealedImages } from './sql.js';
+import { closeKycRecord, kycQueue, replaceKycRecord, savePayoutAccount, sealedImages } from './sql.js';
 
 const CARD_SIDE = 1600;
 const SELFIE_SIDE = 1024;
@@ -42,6 +42,14 @@ export async function submitKyc(ctx, workerId, form) {
     });
     await updateWorker(db, workerId, { kycStatus: 'pending', kycRejectReason: null });
   });
+}
+
+/** A second KYC can name another account without a sign-in code, so the reviewer is told when it does. */
+export async function waitingKycRecords({ db, vault }, after) {
+  return (await kycQueue(db, after)).map(({ sealedAccount, sealedAccountInUse: inUse, ...record }) => ({
+    ...record,
+    changesPayoutAccount: inUse !== null && !vault.open(inUse).equals(vault.open(sealedAccount)),
+  }));
 }
 
 export const decideKyc = (ctx, workerId, { status, reason = null }) =>

@@ -14,7 +14,8 @@ export const closeKycRecord = (db, workerId, now) =>
 
 export const kycQueue = (db, after) =>
   db.rows(sql`
-    select k.worker_id, w.name, w.dob, k.id_type, k.id_last4, k.payout_method, k.payout_ref, k.submitted_at
+    select k.worker_id, w.name, w.dob, k.id_type, k.id_last4, k.payout_method, k.payout_ref, k.submitted_at,
+      k.sealed_account, (select sealed_account from payout_accounts where worker_id = w.id) as sealed_account_in_use
     from kyc_records k join workers w on w.id = k.worker_id
     where k.reviewed_at is null and w.deletion_requested_at is null
       ${after ? sql`and (k.submitted_at, k.worker_id) > (${after[0]}, ${after[1]})` : empty}

@@ -30,7 +30,7 @@ create table payments (
   worker_id uuid references workers on delete set null,
   hours float8 not null,
   rate int not null,
-  amount int not null check (amount = rate * hours * 100),
+  amount int not null constraint amount_by_the_formula check (amount = rate * hours * 100),
   status text not null default 'pending' check (status in ('pending', 'available', 'paying_out', 'paid', 'failed')),
   invoice_no text not null unique,
   payout_id uuid references payouts,

@@ -2,6 +2,7 @@ import { notify } from '../alerts/notifications.js';
 import { tellWorker } from '../core/live.js';
 import { found } from '../core/refusal.js';
 import { inTransaction } from '../core/transaction.js';
+import { isStillKnown } from '../workers/sql.js';
 import { lockPayout, updatePaymentsOfPayout, updatePayout } from './payoutSql.js';
 
 /** What each of the bank's words makes of a payout. Any other pairing is late or repeated news. */
@@ -24,10 +25,13 @@ export const settlePayout = (ctx, result) =>
 
     const now = tx.clock.now();
     const isPaid = status === 'paid';
-    const outcome = isPaid ? { payoutRef: result.reference } : { reason: result.reason };
+    const banksWords = isPaid ? { payoutRef: result.reference } : { reason: result.reason };
+    if (!payout.workerId)
+      tx.log.error({ payoutId: payout.id }, 'the bank returned the money of a purged worker');
     const settled = await updatePayout(tx.db, payout.id, {
       status,
-      ...outcome,
+      // A reason can name the worker, and a reference leads back to them.
+      ...((await isStillKnown(tx.db, payout.workerId)) && banksWords),
       settledAt: now,
       sealedAccount: null,
     });

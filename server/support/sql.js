@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { columnsAndValues } from '../core/database.js';
+import { isoTime } from '../core/isoTime.js';
 import { PAGE_SIZE } from '../core/paging.js';
 
 const TICKET = sql`t.id, t.seq, t.worker_id, t.category, t.job_id, t.status, t.urgent, t.cause, t.created_at`;
@@ -7,7 +8,8 @@ const TICKET = sql`t.id, t.seq, t.worker_id, t.category, t.job_id, t.status, t.u
 const withThreads = (conditions) => sql`
   select ${TICKET}, (select skill_id from jobs where id = t.job_id) as skill_id,
     w.name as worker_name, w.phone as worker_phone, w.language,
-    (select json_agg(json_build_object('id', id, 'from', sender, 'text', text, 'at', at) order by seq)
+    (select json_agg(json_build_object('id', id, 'from', sender, 'text', text, 'at', ${isoTime(sql`at`)})
+        order by seq)
       from ticket_messages where ticket_id = t.id) as messages
   from tickets t join workers w on w.id = t.worker_id where ${conditions}`;
 
@@ -17,6 +19,11 @@ export const insertTicket = (db, ticket) =>
 
 export const insertTicketMessage = (db, message) =>
   db.run(sql`insert into ticket_messages ${columnsAndValues(message)} on conflict do nothing`);
+
+export const findTicketMessage = (db, { id, ticketId, sender }) =>
+  db.row(
+    sql`select id from ticket_messages where id = ${id} and ticket_id = ${ticketId} and sender = ${sender}`,
+  );
 
 export const lockTicket = (db, id) =>
   db.row(sql`select ${TICKET} from tickets t where id = ${id} for no key update`);

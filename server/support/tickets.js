@@ -9,6 +9,7 @@ import { findOwnJob } from '../jobs/changes.js';
 import {
   countUnclosedTickets,
   findTicket,
+  findTicketMessage,
   insertTicket,
   insertTicketMessage,
   lockTicket,
@@ -63,13 +64,13 @@ const changeTicket = (ctx, id, change) =>
     return findTicket(tx.db, id);
   });
 
-const addMessage = ({ db, clock }, ticket, sender, { id = randomUUID(), text }) =>
-  insertTicketMessage(db, { id, ticketId: ticket.id, sender, text, at: clock.now() });
-
-async function write(tx, ticket, sender, message) {
-  const isNew = await addMessage(tx, ticket, sender, message);
-  if (isNew && ticket.status === 'closed') throw new Refusal('ticket_closed');
-  return isNew;
+/** Gives false for a repeat. */
+async function write({ db, clock }, ticket, sender, { id = randomUUID(), text }) {
+  const message = { id, ticketId: ticket.id, sender, text, at: clock.now() };
+  if (await findTicketMessage(db, message)) return false;
+  if (ticket.status === 'closed') throw new Refusal('ticket_closed');
+  found(await insertTicketMessage(db, message));
+  return true;
 }
 
 export const writeAsWorker = (ctx, workerId, id, message) =>

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { RELIABILITY } from '../../rules/reliability.js';
 import { assignments } from '../core/database.js';
+import { isoTime } from '../core/isoTime.js';
 import { SWEEP_BATCH } from '../core/sweep.js';
 
 const WORKER = sql`
@@ -18,6 +19,9 @@ export const findWorker = (db, id) => db.row(sql`select ${WORKER} from workers w
 
 export const lockWorker = (db, id) =>
   db.row(sql`select ${WORKER}, w.recent_moves from workers w where id = ${id} for no key update`);
+
+export const isStillKnown = async (db, id) =>
+  (await db.run(sql`select from workers where id = ${id} and purged_at is null`)) > 0;
 
 export const updateWorker = (db, id, fields) =>
   db.run(sql`update workers set ${assignments(fields)} where id = ${id}`);
@@ -48,7 +52,7 @@ export const findWholeWorker = (db, id) =>
           'badgeLevel', coalesce(r.level, 'none')) order by s.position), '[]')
         from worker_skills s left join skill_records r using (worker_id, skill_id) where s.worker_id = w.id) as skills,
       (select coalesce(json_agg(json_build_object('jobId', id, 'skillId', skill_id, 'mark', reliability_mark,
-          'at', ended_at)), '[]')
+          'at', ${isoTime(sql`ended_at`)})), '[]')
         from (
           select id, skill_id, reliability_mark, ended_at from jobs
           where awarded_worker_id = w.id and ended_at is not null
