@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from './src/App.js';
@@ -6,6 +5,7 @@ import { startRuntime } from './src/runtime/startRuntime.js';
 import { startCrashReports } from './src/services/crashReports/crashReports.js';
 import { dialler } from './src/services/dialler.js';
 import { documents } from './src/services/documents.js';
+import { eraseFiles } from './src/services/files.js';
 import { haptics } from './src/services/haptics.js';
 import { location } from './src/services/location.js';
 import { PhoneMap } from './src/services/map/PhoneMap.js';
@@ -32,7 +32,7 @@ const runtime = startRuntime({
   photos,
   SelfieCamera,
   Map: PhoneMap,
-  SheetInput: BottomSheetTextInput,
+  eraseFiles,
   passkeys,
   documents,
   speech,

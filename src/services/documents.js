@@ -1,22 +1,30 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { erase, fileIn } from './files.js';
+import { erase, fileIn, FOLDERS } from './files.js';
 
 // In points. The library's own default is US Letter.
 const A4 = { width: 595, height: 842 };
 
-// An invoice number holds slashes.
-const pdfName = (fileName) => `${fileName.replace(/\.pdf$/i, '').replace(/[\s/\\:*?"<>|#%]+/g, '-')}.pdf`;
+// The receiving app may read a file late, so it stays until the next share.
+function fileToShare(fileName, extension) {
+  erase(FOLDERS.shared);
+  // An invoice number holds slashes.
+  return fileIn(FOLDERS.shared, `${fileName.replace(/[\s/\\:*?"<>|#%]+/g, '-')}.${extension}`);
+}
 
 export const documents = {
   async sharePdf({ html, fileName }) {
-    const printed = await printToFileAsync({ html: String(html), ...A4 });
-    // The receiving app may read the file late, so it stays until the next share.
-    const folder = new Directory(Paths.cache, 'shared');
-    erase(folder);
-    const pdf = fileIn(folder, pdfName(fileName));
+    const printed = await printToFileAsync({ html, ...A4 });
+    const pdf = fileToShare(fileName, 'pdf');
     await new File(printed.uri).move(pdf);
     await shareAsync(pdf.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareJson({ json, fileName }) {
+    const file = fileToShare(fileName, 'json');
+    file.create();
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 };

@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { colors } from '../styles/theme.js';
-import { createListeners } from './listeners.js';
+import { createListeners } from '../utils/listeners.js';
 import { createStandingOrder } from './standingOrder.js';
 
 const TRACKING_TASK = 'job-tracking';

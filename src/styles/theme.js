@@ -66,6 +66,13 @@ export const space = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 };
 export const radii = { tile: 12, card: 16, hero: 20, sheet: 28, round: 999 };
 export const TOUCH_SIZE = 48;
 
+/** A map pin holding a clock, in a 100 × 100 box. */
+export const BRAND_MARK = {
+  pin: 'M50 3a36 36 0 0 1 36 36c0 22-22 42-36 59C36 81 14 61 14 39A36 36 0 0 1 50 3Z',
+  dial: 'M26 39a24 24 0 1 0 48 0a24 24 0 1 0-48 0Z',
+  hands: 'M50 24v16l10 6',
+};
+
 export const shadows = {
   card: { boxShadow: '0 2px 8px rgba(30, 58, 110, 0.05)' },
   hero: { boxShadow: '0 6px 14px rgba(30, 58, 110, 0.22)' },

@@ -1,4 +1,4 @@
-import { createListeners } from '../listeners.js';
+import { createListeners } from '../../utils/listeners.js';
 
 /** Passes on notification taps. The latest one made while nobody listened goes to the next listener, once. */
 export function createTapInbox() {

@@ -1,15 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
-import { erase, fileIn } from '../files.js';
+import { File } from 'expo-file-system';
+import { erase, fileIn, FOLDERS } from '../files.js';
 import { pendingPhoto, pickFromCamera, pickFromGallery, requestCameraPermission } from './picker.js';
 import { smallJpeg } from './smallJpeg.js';
 
-// Not the cache, which a full phone empties without asking.
-const keptFolder = new Directory(Paths.document, 'photos');
-
 // A card's photo shows the whole ID number, so none outlives the run of the app that took it.
-const cardsFolder = new Directory(Paths.cache, 'id-cards');
-erase(cardsFolder);
+erase(FOLDERS.cards);
 
 // The full-size file behind each compressed photo, so that discarding one leaves no copy.
 const originals = new Map();
@@ -25,7 +21,7 @@ export const photos = {
     if (!photo || subject === 'portrait') return photo;
     // The picker hands over its own copy, never the gallery's file.
     const picked = new File(photo.uri);
-    const card = fileIn(cardsFolder, picked.name);
+    const card = fileIn(FOLDERS.cards, picked.name);
     await picked.move(card);
     return { ...photo, uri: card.uri };
   },
@@ -33,7 +29,7 @@ export const photos = {
   async compress(photo) {
     const { base64, width, height } = await smallJpeg(photo.uri, removeFile);
     const file = fileIn(
-      photo.uri.startsWith(cardsFolder.uri) ? cardsFolder : keptFolder,
+      photo.uri.startsWith(FOLDERS.cards.uri) ? FOLDERS.cards : FOLDERS.photos,
       `${randomUUID()}.jpg`,
     );
     file.create();

@@ -1,0 +1,43 @@
+import { Mukta_400Regular } from '@expo-google-fonts/mukta/400Regular';
+import { Mukta_700Bold } from '@expo-google-fonts/mukta/700Bold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BannerHost } from './components/alerts/BannerHost.js';
+import { CrashBoundary } from './components/common/CrashBoundary.js';
+import { ICON_FONTS } from './components/common/Icon.js';
+import { RuntimeContext, useStoreField } from './context/runtime.js';
+import { SessionGate } from './navigation/SessionGate.js';
+
+const FONTS = { Mukta_400Regular, Mukta_700Bold, ...ICON_FONTS };
+
+preventAutoHideAsync();
+
+export function App({ runtime }) {
+  const [fontsAreLoaded, fontError] = useFonts(FONTS);
+  const isReady = useStoreField(runtime.session, 'isRestored') && (fontsAreLoaded || Boolean(fontError));
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <StatusBar style="dark" />
+            <CrashBoundary onCrash={runtime.device.crashReports.report}>
+              <SessionGate />
+              <BannerHost />
+            </CrashBoundary>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,14 @@
+import { askOverSocket } from './socket.js';
+
+export const jobCalls = (http, socket) => ({
+  mine: (params) => http.get('/jobs/mine', { params }),
+  one: (jobId) => http.get(`/jobs/${jobId}`),
+  takeStep: (jobId, step, body = {}) => http.post(`/jobs/${jobId}/${step}`, body),
+  route: (jobId, trip) => http.post(`/jobs/${jobId}/route`, trip),
+  review: (jobId, review) => http.post(`/jobs/${jobId}/review`, review),
+  numberToCall: (jobId) => http.post(`/jobs/${jobId}/call`, {}),
+  messages: (jobId, params) => http.get(`/jobs/${jobId}/messages`, { params }),
+  markChatRead: (jobId) => http.post(`/jobs/${jobId}/messages/read`, {}),
+  sendChat: (message) => askOverSocket(socket, 'chat:send', message),
+  sendPing: (ping) => askOverSocket(socket, 'location:ping', ping),
+});

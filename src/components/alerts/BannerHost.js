@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colors, radii, shadows, space, TOUCH_SIZE } from '../../styles/theme.js';
+import { LinkButton } from '../common/Button.js';
+import { Icon, IconTile } from '../common/Icon.js';
+import { Column, Row } from '../common/layout.js';
+import { Touch } from '../common/Touch.js';
+import { Txt } from '../common/Txt.js';
+import { alertLook } from './alertLooks.js';
+
+function DropInBanner({ type, title, body, onPress, action, hide }) {
+  const { t } = useTranslation();
+  const { icon, tone } = alertLook(type);
+  const Content = onPress ? Touch : View;
+  const closingThen = (act) => () => {
+    hide();
+    act();
+  };
+  return (
+    <Row gap={0} role="alert" style={styles.banner}>
+      <Content onPress={onPress && closingThen(onPress)} style={styles.content}>
+        <IconTile name={icon} tone={tone} round />
+        <Column grow>
+          <Txt bold>{title}</Txt>
+          {body && (
+            <Txt size="small" color={colors.textSoft} numberOfLines={2}>
+              {body}
+            </Txt>
+          )}
+        </Column>
+      </Content>
+      {action ? (
+        <View style={styles.action}>
+          <LinkButton label={action.label} onPress={closingThen(action.onPress)} />
+        </View>
+      ) : (
+        <Touch label={t('common.dismiss')} onPress={hide} style={styles.close}>
+          <Icon name="close" color={colors.textMuted} />
+        </Touch>
+      )}
+    </Row>
+  );
+}
+
+const LAYOUTS = {
+  banner: ({ isVisible, props, hide }) => isVisible && <DropInBanner {...props} hide={hide} />,
+};
+
+export function BannerHost() {
+  return <Toast type="banner" config={LAYOUTS} topOffset={useSafeAreaInsets().top + space.sm} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignSelf: 'stretch',
+    marginHorizontal: space.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: 0,
+  },
+  action: { paddingHorizontal: space.md },
+  close: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

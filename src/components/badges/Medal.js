@@ -1,0 +1,50 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
+import { MEDAL_COLOURS, medalShape } from '../../../rules/medal.js';
+import { colors } from '../../styles/theme.js';
+import { Icon } from '../common/Icon.js';
+import { SKILL_ICONS } from '../jobs/SkillTile.js';
+
+/** Holds the skill's picture, or `icon` in its place. A `locked` medal keeps its shape and loses its metal. */
+export function Medal({ level, skillId, icon, size, locked = false }) {
+  const metalId = useId().replace(/\W/g, '');
+  const { rim, ring, stars } = medalShape(level);
+  const isBare = locked || level === 'none';
+  const [light, dark] = MEDAL_COLOURS[isBare ? 'none' : level];
+  const ink = isBare ? colors.textMuted : colors.onNavy;
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.medal, { width: size, height: size, paddingBottom: stars.length > 0 ? size * 0.1 : 0 }]}
+    >
+      <Svg viewBox="0 0 100 100" width={size} height={size} style={styles.metal}>
+        <Defs>
+          <LinearGradient id={metalId} x1={0} y1={0} x2={1} y2={1}>
+            <Stop offset={0} stopColor={light} />
+            <Stop offset={1} stopColor={dark} />
+          </LinearGradient>
+        </Defs>
+        <Polygon points={rim} fill={`url(#${metalId})`} />
+        <Polygon points={ring} fill="none" stroke={colors.onNavy} strokeOpacity={0.6} strokeWidth={2} />
+        {stars.map((points) => (
+          <Polygon key={points} points={points} fill={ink} />
+        ))}
+      </Svg>
+      <View>
+        <Icon
+          name={icon ?? SKILL_ICONS[skillId]}
+          material={!icon}
+          size={Math.round(size * 0.38)}
+          color={ink}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  medal: { alignItems: 'center', justifyContent: 'center' },
+  metal: { position: 'absolute', top: 0, left: 0 },
+});

@@ -1,0 +1,19 @@
+import Svg, { Path } from 'react-native-svg';
+import { BRAND_MARK, colors } from '../../styles/theme.js';
+
+export function BrandMark({ size = 84 }) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+      <Path d={BRAND_MARK.pin} fill={colors.onNavy} />
+      <Path d={BRAND_MARK.dial} fill={colors.star} />
+      <Path
+        d={BRAND_MARK.hands}
+        fill="none"
+        stroke={colors.navyDeep}
+        strokeWidth={5.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

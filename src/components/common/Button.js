@@ -1,0 +1,122 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, gradients, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
+import { Icon, IconTile } from './Icon.js';
+import { Touch } from './Touch.js';
+import { Txt } from './Txt.js';
+
+const LOOKS = {
+  primary: { ink: colors.onNavy, fill: colors.navy, gradient: gradients.button },
+  plain: { ink: colors.navy, fill: colors.card, border: colors.borderStrong },
+  onNavy: { ink: colors.navy, fill: colors.card, iconInk: colors.star },
+  danger: { ink: colors.onNavy, fill: colors.danger },
+  disabled: { ink: colors.textSoft, fill: colors.border },
+};
+const LEFT_TO_RIGHT = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+
+/** `onward` adds an arrow. `share` is the button's part of a row's width. */
+export function Button({
+  label,
+  onPress,
+  look = 'primary',
+  icon,
+  onward = false,
+  busy = false,
+  disabled = false,
+  share,
+}) {
+  const { ink, iconInk = ink, fill, border = fill, gradient } = LOOKS[disabled ? 'disabled' : look];
+  return (
+    <Touch
+      label={label}
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        { backgroundColor: fill, flex: share },
+        !gradient && { borderWidth: 1, borderColor: border },
+      ]}
+    >
+      {gradient && <LinearGradient colors={gradient} {...LEFT_TO_RIGHT} style={StyleSheet.absoluteFill} />}
+      {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={iconInk} />}
+      <Txt size="heading" bold center color={ink}>
+        {label}
+      </Txt>
+      {onward && !busy && <Icon name="arrow-forward" color={ink} />}
+    </Touch>
+  );
+}
+
+export function LinkButton({ label, onPress, color = colors.link, icon, busy = false }) {
+  return (
+    <Touch label={label} onPress={onPress} disabled={busy} aria-busy={busy} style={styles.link}>
+      {busy ? (
+        <ActivityIndicator color={color} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={18} color={color} />
+      )}
+      <Txt size="small" bold center color={color}>
+        {label}
+      </Txt>
+    </Touch>
+  );
+}
+
+export function CountBadge({ count }) {
+  if (!count) return null;
+  return (
+    <View style={styles.count}>
+      <Txt size="caption" bold color={colors.onNavy} maxFontSizeMultiplier={1}>
+        {count > 99 ? '99+' : count}
+      </Txt>
+    </View>
+  );
+}
+
+export function IconButton({ label, onPress, count, busy = false, disabled = false, ...tile }) {
+  return (
+    <Touch
+      label={label}
+      onPress={onPress}
+      disabled={busy || disabled}
+      aria-busy={busy}
+      style={disabled && styles.faded}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors.navy} style={styles.spinner} aria-hidden />
+      ) : (
+        <IconTile size={TOUCH_SIZE} {...tile} />
+      )}
+      <CountBadge count={count} />
+    </Touch>
+  );
+}
+
+const centredRow = { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' };
+
+const styles = StyleSheet.create({
+  button: {
+    ...centredRow,
+    gap: space.sm,
+    minHeight: 54,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  link: { ...centredRow, gap: 6, minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, flexShrink: 1 },
+  spinner: { width: TOUCH_SIZE, height: TOUCH_SIZE },
+  faded: { opacity: 0.4 },
+  count: {
+    ...centredRow,
+    position: 'absolute',
+    top: 0,
+    right: -2,
+    minWidth: 20,
+    height: 20,
+    paddingHorizontal: 5,
+    borderRadius: radii.round,
+    backgroundColor: colors.danger,
+  },
+});

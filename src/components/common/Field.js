@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import { textLength } from '../../../rules/typedInput.js';
+import { colors, fonts, fontSizes, radii, space } from '../../styles/theme.js';
+import { Column, Row } from './layout.js';
+import { Caption, Txt } from './Txt.js';
+
+export function FieldError({ text }) {
+  if (!text) return null;
+  return (
+    <Txt size="small" role="alert" color={colors.danger}>
+      {text}
+    </Txt>
+  );
+}
+
+/** A labelled input. Text over `limit` is kept and marked, never cut. Other props go to the TextInput. */
+export function Field({ label, hint, error, prefix, limit, share, ...input }) {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = textLength(input.value);
+  const problem = length > limit ? t('common.tooLong', { limit }) : error;
+  const restingBorder = isFocused ? colors.navy : colors.borderStrong;
+
+  return (
+    <Column gap={space.xs} style={{ flex: share }}>
+      <Row spread>
+        <Txt size="small" bold>
+          {label}
+        </Txt>
+        {limit && <Caption>{`${length}/${limit}`}</Caption>}
+      </Row>
+      <Row style={[styles.box, { borderColor: problem ? colors.danger : restingBorder }]}>
+        {prefix && (
+          <Txt size="heading" color={colors.textSoft} style={styles.prefix}>
+            {prefix}
+          </Txt>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(problem)}
+          placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={1.6}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          {...input}
+          style={[styles.input, input.multiline ? styles.manyLines : input.value !== '' && styles.typed]}
+        />
+      </Row>
+      {problem ? <FieldError text={problem} /> : hint && <Caption>{hint}</Caption>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingLeft: 14, borderRadius: radii.tile, borderWidth: 1, backgroundColor: colors.card },
+  prefix: { flexShrink: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingRight: 14,
+    fontFamily: fonts.regular,
+    fontSize: fontSizes.heading,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  typed: { fontFamily: fonts.bold },
+  manyLines: { minHeight: 72, paddingVertical: 10, fontSize: fontSizes.body, textAlignVertical: 'top' },
+});

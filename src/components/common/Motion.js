@@ -1,0 +1,34 @@
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+const STAGGER_MS = 60;
+const ROWS_STAGGERED = 5;
+
+const entrance = (from, animationDuration) => ({
+  animationName: { from },
+  animationDuration,
+  animationTimingFunction: 'ease-out',
+  animationFillMode: 'backwards',
+});
+
+const MOTIONS = {
+  rise: entrance({ opacity: 0, transform: [{ translateY: 20 }] }, 280),
+  slide: entrance({ opacity: 0, transform: [{ translateX: 32 }] }, 220),
+  pop: entrance({ opacity: 0, transform: [{ scale: 0.3 }] }, 450),
+  pulse: {
+    animationName: { to: { opacity: 0.45 } },
+    animationDuration: 800,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  },
+};
+
+/** Plays a motion on mount, unless the phone asks for less. `order` staggers a list's first rows. */
+export function Motion({ kind = 'rise', order = 0, style, ...props }) {
+  const isStill = useReducedMotion() || order >= ROWS_STAGGERED;
+  return (
+    <Animated.View
+      {...props}
+      style={[style, !isStill && { ...MOTIONS[kind], animationDelay: order * STAGGER_MS }]}
+    />
+  );
+}

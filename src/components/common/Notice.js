@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../context/runtime.js';
+import { radii, space, tones, TOUCH_SIZE } from '../../styles/theme.js';
+import { failureText, isRefusal } from '../../utils/failure.js';
+import { Icon } from './Icon.js';
+import { Column } from './layout.js';
+import { Touch } from './Touch.js';
+import { Txt } from './Txt.js';
+
+const FIXED_IN_SETTINGS = ['camera_denied', 'location_denied'];
+
+/** `action` is `{ label, onPress }`. Its label ends the text, and the whole notice takes the tap. */
+export function Notice({ title, text, tone = 'notice', icon = 'information-circle', action }) {
+  const { ink, tint } = tones[tone];
+  const Frame = action ? Touch : View;
+  return (
+    <Frame
+      onPress={action?.onPress}
+      style={[styles.notice, action && styles.tappable, { backgroundColor: tint }]}
+    >
+      <Icon name={icon} size={19} color={ink} style={styles.icon} />
+      <Column grow>
+        {title && (
+          <Txt size="small" bold color={ink}>
+            {title}
+          </Txt>
+        )}
+        <Txt size="small" color={ink}>
+          {text}
+          {action && ' '}
+          {action && (
+            <Txt size="small" bold color={ink} style={styles.action}>
+              {action.label}
+            </Txt>
+          )}
+        </Txt>
+      </Column>
+    </Frame>
+  );
+}
+
+/** Why an action of `useAction` failed, with the way forward. `remedy` replaces the usual one. */
+export function FailureNotice({ of: { error, retry }, remedy }) {
+  const { t } = useTranslation();
+  const { systemSettings } = useDevice();
+  if (!error) return null;
+
+  const toSettings = FIXED_IN_SETTINGS.includes(error.code) && {
+    label: t('common.openSettings'),
+    onPress: () => systemSettings.open('app'),
+  };
+  const again = !isRefusal(error) && retry && { label: t('common.retry'), onPress: retry };
+  const icon = error.code === 'offline' ? 'cloud-offline' : 'alert-circle';
+  return (
+    <View role="alert">
+      <Notice
+        tone="danger"
+        icon={icon}
+        text={failureText(error)}
+        action={remedy || toSettings || again || undefined}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderRadius: radii.tile,
+  },
+  tappable: { minHeight: TOUCH_SIZE, paddingVertical: 13 },
+  icon: { marginTop: 1 },
+  action: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../../styles/theme.js';
+import { OfflineBanner } from './OfflineBanner.js';
+import { BackButton, Bell, TopBar } from './TopBar.js';
+
+/**
+ * A screen's frame. A tab's page has the bell, any other a back tile. `source` is its main data, whose
+ * age the offline banner gives. `top` replaces the whole top bar.
+ */
+export function Page({ title, isTab = false, right, top, source, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    // Edge-to-edge Android does not lift inputs above the keyboard by itself.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
+        {top ?? <TopBar title={title} left={!isTab && <BackButton />} right={isTab ? <Bell /> : right} />}
+        <OfflineBanner source={source} />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling middle of a page or sheet. */
+export function Body({ contentStyle, ...props }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.body, contentStyle]}
+    />
+  );
+}
+
+/** Pins the main action at the bottom. */
+export function Footer({ children }) {
+  return <View style={styles.footer}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  body: { flexGrow: 1, gap: space.md, padding: space.gutter, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useIsOnline, useRuntime } from '../../context/runtime.js';
+import { colors, space } from '../../styles/theme.js';
+import { Column } from './layout.js';
+import { Unloaded } from './Loaded.js';
+import { FailureNotice } from './Notice.js';
+import { Txt } from './Txt.js';
+
+const byId = (row) => row.id;
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+export function DayHeading({ text }) {
+  return (
+    <Txt size="small" bold role="heading" color={colors.textSoft} style={styles.day}>
+      {text}
+    </Txt>
+  );
+}
+
+/** A list from `usePages`, with pull to refresh, paging and every state. `joined` rows have no gap. */
+export function PagedList({ source, rows = source.rows, header, empty, footer, joined = false, ...list }) {
+  const { t } = useTranslation();
+  const { queryClient, connection } = useRuntime();
+  const isOnline = useIsOnline();
+  const [isPulled, setIsPulled] = useState(false);
+  const hasFailed = isOnline && Boolean(source.data && source.error);
+
+  async function refresh() {
+    setIsPulled(true);
+    await (isOnline ? queryClient.refetchQueries({ type: 'active' }) : connection.check());
+    setIsPulled(false);
+  }
+
+  const failure = hasFailed && (
+    <FailureNotice of={{ error: source.error, retry: () => source.refetch().then(source.loadMore) }} />
+  );
+  return (
+    <FlatList
+      tabIndex={0}
+      data={rows}
+      keyExtractor={byId}
+      ItemSeparatorComponent={joined ? undefined : Gap}
+      ListHeaderComponent={
+        (header || failure) && (
+          <Column gap={space.md} style={styles.header}>
+            {header}
+            {failure}
+          </Column>
+        )
+      }
+      ListEmptyComponent={source.data ? empty : <Unloaded source={source} />}
+      ListFooterComponent={
+        <Column gap={space.md} style={styles.footer}>
+          {source.hasMore &&
+            isOnline &&
+            (failure || <ActivityIndicator color={colors.navy} aria-label={t('common.loading')} />)}
+          {footer}
+        </Column>
+      }
+      onEndReached={source.loadMore}
+      refreshControl={
+        <RefreshControl refreshing={isPulled && isOnline} onRefresh={refresh} colors={[colors.navy]} />
+      }
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingTop: space.xs },
+  header: { marginBottom: space.md },
+  footer: { paddingVertical: space.md },
+  gap: { height: space.md },
+  day: { marginBottom: 6 },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button.js';
+import { Row } from './layout.js';
+import { FailureNotice } from './Notice.js';
+
+const ICONS = { camera: 'camera-outline', gallery: 'images-outline' };
+
+/** `picker` comes from `usePhotoPicker`. */
+export function PhotoButtons({ picker }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Row>
+        {Object.entries(ICONS).map(([source, icon]) => (
+          <Button
+            key={source}
+            look="plain"
+            icon={icon}
+            label={t(`common.photoFrom.${source}`)}
+            busy={picker.busy && picker.input === source}
+            onPress={() => picker.run(source)}
+            share={1}
+          />
+        ))}
+      </Row>
+      <FailureNotice of={picker} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, tones } from '../../styles/theme.js';
+import { Icon } from './Icon.js';
+import { Row } from './layout.js';
+import { Txt } from './Txt.js';
+
+export function Pill({ label, tone = 'link', icon, large = false }) {
+  const { ink, tint } = tones[tone];
+  return (
+    <Row gap={4} style={[styles.pill, large && styles.large, { backgroundColor: tint }]}>
+      {icon && <Icon name={icon} size={13} color={icon === 'star' ? colors.star : ink} />}
+      <Txt size={large ? 'small' : 'caption'} bold color={ink}>
+        {label}
+      </Txt>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.hero },
+  large: { paddingVertical: 4 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space } from '../../styles/theme.js';
+import { Button } from './Button.js';
+import { IconTile } from './Icon.js';
+import { Column } from './layout.js';
+import { Txt } from './Txt.js';
+
+/** What stands where there is nothing to list, or one thing to say. `action` holds a Button's props. */
+export function Placeholder({ icon, tone = 'brand', title, text, action }) {
+  return (
+    <Column center gap={space.xs} style={styles.placeholder}>
+      <View style={[styles.halo, tone === 'brand' && styles.tinted]}>
+        <IconTile name={icon} tone={tone} size={92} round />
+      </View>
+      <Txt size="title" bold center role="heading">
+        {title}
+      </Txt>
+      {text && (
+        <Txt center color={colors.textSoft}>
+          {text}
+        </Txt>
+      )}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { paddingVertical: space.gutter, paddingHorizontal: space.sm },
+  halo: { marginBottom: space.sm, borderRadius: radii.round },
+  tinted: { padding: space.lg, backgroundColor: colors.linkWash },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: space.md },
+});

@@ -1,0 +1,104 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
+import { Body, Footer } from './Page.js';
+import { Txt } from './Txt.js';
+
+const HANDLE_HEIGHT = 26;
+const SLIDE = { duration: 220 };
+
+function Handle() {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+function Ground({ style }) {
+  return <View style={[style, styles.ground]} />;
+}
+
+/**
+ * As tall as its content, and usually a route of its own, so that the phone's Back closes it.
+ * A change of `view` starts the content from its top.
+ */
+export function Sheet({ title, label = title, footer, onClose, view, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+  const [room, setRoom] = useState(0);
+  const leave = onClose ?? (() => navigation.isFocused() && navigation.goBack());
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <View
+        style={styles.room}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.height && setRoom(nativeEvent.layout.height)}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => sheet.current?.close()}
+          style={styles.room}
+        />
+        {room > 0 && (
+          <BottomSheet
+            ref={sheet}
+            onClose={leave}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            animationConfigs={SLIDE}
+            handleComponent={Handle}
+            backgroundComponent={Ground}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel=""
+          >
+            <BottomSheetView
+              style={{
+                maxHeight: room - insets.top - TOUCH_SIZE - HANDLE_HEIGHT / 2,
+                paddingBottom: insets.bottom,
+              }}
+            >
+              <Body key={view}>
+                {title && (
+                  <Txt size="title" bold role="heading">
+                    {title}
+                  </Txt>
+                )}
+                {children}
+              </Body>
+              {footer && <Footer>{footer}</Footer>}
+            </BottomSheetView>
+          </BottomSheet>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  room: { flex: 1 },
+  ground: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 40, height: space.xs, borderRadius: radii.round, backgroundColor: colors.borderStrong },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUnreadCount } from '../../hooks/useNotifications.js';
+import { colors, space, TOUCH_SIZE } from '../../styles/theme.js';
+import { CountBadge, IconButton } from './Button.js';
+import { Icon } from './Icon.js';
+import { Row } from './layout.js';
+import { Touch } from './Touch.js';
+import { Txt } from './Txt.js';
+
+export function Bell() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnreadCount();
+  return (
+    <Touch
+      label={t('inbox.bell', { unread: count })}
+      onPress={() => navigation.navigate('Inbox')}
+      style={styles.end}
+    >
+      <Icon name="notifications-outline" size={26} color={colors.text} />
+      <CountBadge count={count} />
+    </Touch>
+  );
+}
+
+export function BackButton({ onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      name="chevron-back"
+      tone="quiet"
+      label={t('common.back')}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
+}
+
+export function TopBar({ title, left, right }) {
+  return (
+    <Row style={styles.bar}>
+      <View style={styles.end}>{left}</View>
+      <Txt size="title" bold center grow role="heading" aria-level={1} numberOfLines={2}>
+        {title}
+      </Txt>
+      <View style={styles.end}>{right}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  end: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

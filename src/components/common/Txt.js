@@ -1,0 +1,51 @@
+import { StyleSheet, Text } from 'react-native';
+import { colors, fonts, fontSizes } from '../../styles/theme.js';
+
+// Devanagari needs the room. Large figures are only digits, and sit tighter.
+const lineHeightFor = (fontSize) => Math.round(fontSize * (fontSize > fontSizes.headline ? 1.25 : 1.47));
+
+export function Txt({
+  size = 'body',
+  bold = false,
+  color = colors.text,
+  center = false,
+  grow = false,
+  style,
+  ...props
+}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      {...props}
+      style={[
+        sizes[size],
+        bold ? styles.bold : styles.regular,
+        center && styles.center,
+        grow && styles.grow,
+        { color },
+        style,
+      ]}
+    />
+  );
+}
+
+/** The quiet line under or beside a main one. */
+export function Caption(props) {
+  return <Txt size="caption" color={colors.textMuted} {...props} />;
+}
+
+const sizes = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(fontSizes).map(([name, fontSize]) => [
+      name,
+      { fontSize, lineHeight: lineHeightFor(fontSize), flexShrink: 1 },
+    ]),
+  ),
+);
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: fonts.regular },
+  bold: { fontFamily: fonts.bold },
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, space } from '../../styles/theme.js';
+import { Icon, IconTile } from './Icon.js';
+import { Column, Row } from './layout.js';
+import { Toggle } from './Toggle.js';
+import { Touch } from './Touch.js';
+import { Caption, Txt } from './Txt.js';
+
+/** A tile, a title with a line under it, and `children` at the end. */
+export function InfoRow({ icon, material, tone, title, detail, children }) {
+  return (
+    <Row gap={space.md} style={styles.row}>
+      <IconTile name={icon} material={material} tone={tone} size={38} />
+      <Column grow>
+        <Txt bold color={tone === 'danger' ? colors.danger : colors.text}>
+          {title}
+        </Txt>
+        {detail ? <Caption>{detail}</Caption> : null}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+export function MenuRow({ onPress, busy = false, ...row }) {
+  return (
+    <Touch onPress={onPress} disabled={busy}>
+      <InfoRow {...row}>
+        {busy ? (
+          <ActivityIndicator color={colors.navy} aria-hidden />
+        ) : (
+          <Icon name="chevron-forward" color={colors.textMuted} />
+        )}
+      </InfoRow>
+    </Touch>
+  );
+}
+
+export function SwitchRow({ on, busy, onChange, ...row }) {
+  return (
+    <Touch role="switch" label={row.title} aria-checked={on} onPress={() => onChange(!on)}>
+      <InfoRow {...row}>
+        <Toggle on={on} busy={busy} />
+      </InfoRow>
+    </Touch>
+  );
+}
+
+export function ChoiceRow({ selected, onPress, ...row }) {
+  return (
+    <Touch role="radio" aria-checked={selected} onPress={onPress}>
+      <InfoRow {...row}>
+        <Icon
+          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={selected ? colors.navy : colors.textMuted}
+        />
+      </InfoRow>
+    </Touch>
+  );
+}
+
+/** A label and its figure, as on a bill. */
+export function FactRow({ label, value, color, strong = false }) {
+  const size = strong ? 'title' : 'body';
+  return (
+    <Row spread wrap gap={0} style={styles.fact}>
+      <Txt size={size} bold={strong} color={strong ? colors.text : colors.textSoft}>
+        {label}
+      </Txt>
+      <Txt size={size} bold color={color} selectable>
+        {value}
+      </Txt>
+    </Row>
+  );
+}
+
+/** One line of a list of points, ticked unless it has an icon of its own. */
+export function PointRow({ text, icon = 'checkmark-circle', color = colors.money }) {
+  return (
+    <Row top>
+      <Icon name={icon} size={18} color={color} style={styles.bullet} />
+      <Txt color={colors.textSoft} grow>
+        {text}
+      </Txt>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, paddingVertical: space.sm },
+  fact: { columnGap: space.md },
+  bullet: { marginTop: 2 },
+});

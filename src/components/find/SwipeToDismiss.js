@@ -1,0 +1,53 @@
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useDismissal } from '../../hooks/useMatching.js';
+import { colors, radii, space } from '../../styles/theme.js';
+import { Icon } from '../common/Icon.js';
+import { Column } from '../common/layout.js';
+import { Motion } from '../common/Motion.js';
+import { Caption } from '../common/Txt.js';
+import { OfferCard } from './OfferCard.js';
+
+/** An offer in a list. Swiping it left is "Not interested", which its sheet also offers as a button. */
+export const SwipeToDismiss = memo(function SwipeToDismiss({ job, isSuggested }) {
+  const { t } = useTranslation();
+  const dismiss = useDismissal();
+  const row = useRef(null);
+  const behind = () => (
+    <Column center aria-hidden style={styles.behind}>
+      <Icon name="eye-off-outline" size={24} color={colors.textSoft} />
+      <Caption bold center color={colors.textSoft}>
+        {t('home.notInterested')}
+      </Caption>
+    </Column>
+  );
+
+  return (
+    <Swipeable
+      ref={row}
+      enabled={!job.isGone}
+      renderRightActions={behind}
+      onSwipeableOpen={() => dismiss(job.id).then((isHidden) => isHidden || row.current?.close())}
+      containerStyle={styles.row}
+    >
+      <OfferCard job={job} isSuggested={isSuggested} />
+    </Swipeable>
+  );
+});
+
+/** A list's `renderItem` for offers. */
+export const offerRows = (isSuggested) =>
+  function OfferRow({ item, index }) {
+    return (
+      <Motion order={index}>
+        <SwipeToDismiss job={item} isSuggested={isSuggested} />
+      </Motion>
+    );
+  };
+
+const styles = StyleSheet.create({
+  row: { borderRadius: radii.card, backgroundColor: colors.border },
+  behind: { width: 110, justifyContent: 'center', padding: space.sm },
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { colors, space } from '../../styles/theme.js';
+import { Card } from '../common/Card.js';
+import { IconTile } from '../common/Icon.js';
+import { Row } from '../common/layout.js';
+import { Txt } from '../common/Txt.js';
+
+/** Each topic's points, with the picture that goes beside each. */
+const TOPICS = {
+  suggestions: {
+    match: 'funnel',
+    near: 'walk',
+    customer: 'star',
+    pay: 'cash',
+    clash: 'calendar',
+    fair: 'scale',
+  },
+  badges: { ladder: 'ribbon', average: 'star', paused: 'pause', worth: 'trending-up', share: 'share-social' },
+  reliability: { start: 'speedometer', cost: 'remove-circle', free: 'shield-checkmark', never: 'lock-open' },
+  verified: { jobs: 'compass', rank: 'podium', payout: 'flash', certificate: 'ribbon' },
+  data: {
+    phone: 'call',
+    profile: 'person',
+    location: 'location',
+    id: 'id-card',
+    account: 'card',
+    crashes: 'bug',
+    rights: 'trash',
+  },
+};
+
+export function ExplainerPoints({ topic }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={{ gap: space.gutter }}>
+      {Object.entries(TOPICS[topic]).map(([point, icon]) => (
+        <Row key={point} gap={space.md}>
+          <IconTile name={icon} size={38} />
+          <Txt grow color={colors.textSoft}>
+            {t(`explainers.${topic}.${point}`)}
+          </Txt>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useToday } from '../../hooks/useNow.js';
+import { colors, radii, space } from '../../styles/theme.js';
+import { dayTimeText } from '../../utils/dates.js';
+import { LinkButton } from '../common/Button.js';
+import { Caption, Txt } from '../common/Txt.js';
+
+function Speech({ message, onResend }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { from, text, at, state } = message;
+  const isOwn = from === 'worker';
+  const when = at && dayTimeText(at, today);
+  return (
+    <View style={[styles.line, isOwn && styles.ownLine]}>
+      <View style={[styles.bubble, isOwn ? styles.own : styles.theirs]}>
+        <Txt selectable color={isOwn ? colors.onNavy : colors.text}>
+          {text}
+        </Txt>
+      </View>
+      {state === 'failed' && (
+        <LinkButton
+          icon="refresh"
+          color={colors.danger}
+          label={t('chat.failed')}
+          onPress={() => onResend(message)}
+        />
+      )}
+      {state === 'sending' && <Caption>{t('chat.sending')}</Caption>}
+      {!state && <Caption>{isOwn ? t('chat.sent', { when }) : when}</Caption>}
+    </View>
+  );
+}
+
+/** Messages, newest first, drawn from the bottom up. */
+export function Thread({ messages, onResend, onOlder }) {
+  return (
+    <FlatList
+      inverted
+      tabIndex={0}
+      data={messages}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <Speech message={item} onResend={onResend} />}
+      onEndReached={onOlder}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.thread}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  line: { alignItems: 'flex-start', gap: 2, marginVertical: space.xs },
+  ownLine: { alignItems: 'flex-end' },
+  bubble: { maxWidth: '84%', paddingHorizontal: 14, paddingVertical: space.sm, borderRadius: radii.hero },
+  own: { borderBottomRightRadius: space.xs, backgroundColor: colors.navy },
+  theirs: {
+    borderBottomLeftRadius: space.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MOST_SKILLS, SKILL_CATEGORIES, SKILLS } from '../../../rules/skills.js';
+import { colors, radii, shadows, space } from '../../styles/theme.js';
+import { showBanner } from '../../utils/banner.js';
+import { skillName } from '../../utils/figures.js';
+import { ChipChoice } from '../common/Chip.js';
+import { Icon } from '../common/Icon.js';
+import { Touch } from '../common/Touch.js';
+import { Txt } from '../common/Txt.js';
+import { SKILL_ICONS } from '../jobs/SkillTile.js';
+
+const STARTING_RATE = '150';
+
+export function SkillsStep({ form: { skillIds, rates }, change }) {
+  const { t } = useTranslation();
+  const [category, setCategory] = useState();
+  const categories = [
+    { label: t('common.all') },
+    ...SKILL_CATEGORIES.map((value) => ({ value, label: t(`setup.category.${value}`) })),
+  ];
+
+  function toggle(id) {
+    if (skillIds.includes(id)) change({ skillIds: skillIds.filter((other) => other !== id) });
+    else if (skillIds.length < MOST_SKILLS)
+      change({ skillIds: [...skillIds, id], rates: { [id]: STARTING_RATE, ...rates } });
+    else showBanner({ type: 'failure', title: t('setup.tooManySkills', { most: MOST_SKILLS }) });
+  }
+
+  return (
+    <>
+      <ChipChoice scrolls options={categories} value={category} onChange={setCategory} />
+      <View style={styles.grid}>
+        {SKILLS.filter((skill) => !category || skill.category === category).map(({ id }) => (
+          <View key={id} style={styles.cell}>
+            <Touch
+              role="checkbox"
+              aria-checked={skillIds.includes(id)}
+              onPress={() => toggle(id)}
+              style={[styles.tile, skillIds.includes(id) && styles.picked]}
+            >
+              <Icon material name={SKILL_ICONS[id]} size={34} />
+              <Txt size="small" bold center>
+                {skillName(id)}
+              </Txt>
+              {skillIds.includes(id) && <Icon name="checkmark-circle" style={styles.tick} />}
+            </Touch>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
+  cell: { width: '33.33%', padding: 5 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 98,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+    paddingHorizontal: 2,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
+  picked: { borderColor: colors.navy, backgroundColor: colors.navyTint },
+  tick: { position: 'absolute', top: 5, right: 5 },
+});

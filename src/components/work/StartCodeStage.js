@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toMs } from '../../../rules/indianTime.js';
+import { START_CODE } from '../../../rules/jobSteps.js';
+import { mayLeaveDoorAt } from '../../../rules/reliability.js';
+import { useJobStep } from '../../hooks/useJobs.js';
+import { useNow } from '../../hooks/useNow.js';
+import { colors, space } from '../../styles/theme.js';
+import { timeText } from '../../utils/dates.js';
+import { firstName } from '../../utils/figures.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { CodeBoxes } from '../common/CodeBoxes.js';
+import { Column } from '../common/layout.js';
+import { FailureNotice, Notice } from '../common/Notice.js';
+import { Body, Footer } from '../common/Page.js';
+import { Caption, Txt } from '../common/Txt.js';
+import { CustomerCard } from './CustomerCard.js';
+import { StepTrack } from './StepTrack.js';
+import { CancelLink } from './TravelStage.js';
+
+export function StartCodeStage({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow(5000);
+  const [code, setCode] = useState('');
+  const start = useJobStep(job.id, 'start', { prepare: (typed) => ({ code: typed }) });
+  const name = firstName(job.customerName);
+  const isLocked = Boolean(job.codeLockedUntil) && now < toMs(job.codeLockedUntil);
+  const isWrong = start.error?.code === 'start_code_wrong' && start.input === code;
+  const leave = {
+    label: t('startCode.leave'),
+    onPress: () => navigation.navigate('CancelJob', { job, reason: 'customer_absent' }),
+  };
+
+  return (
+    <>
+      <Body>
+        <StepTrack current="arrive" />
+        <Card style={{ gap: space.md, paddingVertical: 20 }}>
+          <Column>
+            <Txt size="title" bold center role="heading">
+              {t('startCode.title')}
+            </Txt>
+            <Txt center color={colors.textSoft}>
+              {t('startCode.ask', { name })}
+            </Txt>
+          </Column>
+          <CodeBoxes
+            label={t('startCode.label')}
+            digits={START_CODE.digits}
+            value={code}
+            onChange={setCode}
+            onComplete={start.run}
+            isWrong={isWrong}
+            readOnly={isLocked}
+          />
+          <Caption center>{t('startCode.otherWay', { name })}</Caption>
+        </Card>
+        <CustomerCard job={job} />
+        {now >= mayLeaveDoorAt(job) ? (
+          <Notice text={t('startCode.nobodyThere')} action={leave} />
+        ) : (
+          <Notice text={t('startCode.waitUntil', { time: timeText(mayLeaveDoorAt(job)) })} />
+        )}
+        <CancelLink job={job} />
+      </Body>
+      <Footer>
+        {isLocked && (
+          <Notice
+            tone="danger"
+            icon="lock-closed"
+            text={t('startCode.locked', { name, time: timeText(job.codeLockedUntil) })}
+          />
+        )}
+        {start.error?.code !== 'start_code_locked' && <FailureNotice of={start} />}
+        <Button
+          icon="play"
+          label={t('startCode.start')}
+          disabled={isLocked || isWrong || code.length < START_CODE.digits}
+          busy={start.busy}
+          onPress={() => start.run(code)}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { setOutOpensAt } from '../../../rules/jobSteps.js';
+import { useDraft } from '../../hooks/useDraft.js';
+import { useArrival, useSettingOut } from '../../hooks/useJobs.js';
+import { useMe, usePreferenceChange } from '../../hooks/useMe.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useBackgroundPermission, useLocationPermission } from '../../hooks/usePermissions.js';
+import { colors } from '../../styles/theme.js';
+import { dayTimeText } from '../../utils/dates.js';
+import { firstName } from '../../utils/figures.js';
+import { Button, LinkButton } from '../common/Button.js';
+import { ChipChoice } from '../common/Chip.js';
+import { FailureNotice, Notice } from '../common/Notice.js';
+import { Body, Footer } from '../common/Page.js';
+import { Caption } from '../common/Txt.js';
+import { CustomerCard } from './CustomerCard.js';
+import { JobSummary } from './JobSummary.js';
+import { blocksTravel, LocationNotice } from './SharingStatus.js';
+import { TripMap } from './TripMap.js';
+
+const MODE_ICONS = { walk: 'directions-walk', cycle: 'pedal-bike', scooter: 'two-wheeler' };
+
+function TravelModes() {
+  const { t } = useTranslation();
+  const { travelMode } = useMe();
+  const save = usePreferenceChange();
+  const options = Object.entries(MODE_ICONS).map(([value, name]) => ({
+    value,
+    label: t(`trip.mode.${value}`),
+    icon: { name, material: true },
+  }));
+  return (
+    <>
+      <ChipChoice
+        scrolls
+        options={options}
+        value={save.busy ? save.input.travelMode : travelMode}
+        onChange={(mode) => save.run({ travelMode: mode })}
+      />
+      <FailureNotice of={save} />
+    </>
+  );
+}
+
+function SetOut({ job, isBlocked }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const background = useBackgroundPermission();
+  const [wasExplained, setWasExplained] = useDraft('backgroundExplained', false);
+  const isEarly = now < setOutOpensAt(job);
+  const setOut = useSettingOut(job.id, {
+    onDone() {
+      if (background.status === 'granted' || wasExplained) return;
+      setWasExplained(true);
+      navigation.navigate('ShareInBackground');
+    },
+  });
+  const otherJobId = setOut.error?.params?.jobId;
+  return (
+    <>
+      {isEarly && (
+        <Caption center>{t('trip.opensAt', { when: dayTimeText(setOutOpensAt(job), now) })}</Caption>
+      )}
+      {!isBlocked && (
+        <FailureNotice
+          of={setOut}
+          remedy={
+            otherJobId && {
+              label: t('offer.openJob'),
+              onPress: () => navigation.replace('ActiveJob', { jobId: otherJobId }),
+            }
+          }
+        />
+      )}
+      <Button
+        icon="navigate"
+        label={t('trip.setOut')}
+        disabled={isEarly || isBlocked}
+        busy={setOut.busy}
+        onPress={setOut.run}
+      />
+    </>
+  );
+}
+
+function Arrive({ job, isBlocked }) {
+  const { t } = useTranslation();
+  const arrival = useArrival(job.id);
+  return (
+    <>
+      {!isBlocked && <FailureNotice of={arrival} />}
+      {(arrival.error || isBlocked) && (
+        <Notice text={t('trip.customerCanConfirm', { name: firstName(job.customerName) })} />
+      )}
+      <Button
+        icon="flag"
+        label={t('trip.arrived')}
+        disabled={isBlocked}
+        busy={arrival.busy}
+        onPress={arrival.run}
+      />
+    </>
+  );
+}
+
+export function CancelLink({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <LinkButton
+      label={t('cancel.open')}
+      color={colors.danger}
+      onPress={() => navigation.navigate('CancelJob', { job })}
+    />
+  );
+}
+
+export function TravelStage({ job }) {
+  const isBlocked = blocksTravel(useLocationPermission().status);
+  const NextStep = job.status === 'awarded' ? SetOut : Arrive;
+  return (
+    <>
+      <Body>
+        <TripMap job={job} />
+        <CustomerCard job={job} />
+        <TravelModes />
+        <JobSummary job={job} />
+        <CancelLink job={job} />
+      </Body>
+      <Footer>
+        <LocationNotice />
+        <NextStep job={job} isBlocked={isBlocked} />
+      </Footer>
+    </>
+  );
+}

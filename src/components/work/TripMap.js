@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { SECOND_MS } from '../../../rules/indianTime.js';
+import { useDevice, useIsOnline } from '../../context/runtime.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useLeaveTimes, useTrip } from '../../hooks/useTrip.js';
+import { colors, radii, shadows, space } from '../../styles/theme.js';
+import { timeText } from '../../utils/dates.js';
+import { metersText, minutesText } from '../../utils/figures.js';
+import { Icon } from '../common/Icon.js';
+import { Column, Row } from '../common/layout.js';
+import { FailureNotice, Notice } from '../common/Notice.js';
+import { Pill } from '../common/Pill.js';
+import { Txt } from '../common/Txt.js';
+import { SharingPill } from './SharingStatus.js';
+import { StepTrack } from './StepTrack.js';
+
+const TURN_ICONS = {
+  left: 'turn-left',
+  right: 'turn-right',
+  uturn: 'u-turn-right',
+  roundabout: 'roundabout-left',
+  arrive: 'flag',
+};
+const UNDER_TURN = { top: 70, bottom: 0 };
+
+function NextTurn({ turn: { turn, inMeters, instruction } }) {
+  return (
+    <Row gap={space.md} role="status" style={styles.turn}>
+      <Icon material name={TURN_ICONS[turn] ?? 'straight'} size={30} color={colors.onNavy} />
+      <Column style={styles.turnWords}>
+        <Txt size="heading" bold color={colors.onNavy}>
+          {metersText(inMeters)}
+        </Txt>
+        <Txt size="small" color={colors.onNavySoft}>
+          {instruction}
+        </Txt>
+      </Column>
+    </Row>
+  );
+}
+
+function TimeLeft({ progress, withArrival }) {
+  const arrival = timeText(useNow() + progress.seconds * SECOND_MS);
+  return (
+    <Txt size="small" color={colors.textSoft}>
+      <Txt size="headline" bold>
+        {minutesText(Math.ceil(progress.seconds / 60))}
+      </Txt>
+      {` · ${metersText(progress.meters)}${withArrival ? ` · ${arrival}` : ''}`}
+    </Txt>
+  );
+}
+
+/** The route, the next turn and the time left. Only this redraws as the worker moves. */
+export function TripMap({ job }) {
+  const { t } = useTranslation();
+  const { Map } = useDevice();
+  const isOnline = useIsOnline();
+  const { route, progress, position, error, refetch } = useTrip(job);
+  const [leaveBy] = useLeaveTimes([job]);
+  const isOnTheWay = job.status === 'en_route';
+  const place = { lat: job.lat, lng: job.lng };
+
+  return (
+    <>
+      <View style={styles.frame}>
+        <Map
+          style={styles.map}
+          label={t('trip.mapLabel')}
+          view={{ points: route ? [route.askedFrom, ...route.points, place] : [place], minSpanKm: 0.4 }}
+          inset={isOnTheWay ? UNDER_TURN : undefined}
+          pins={[{ ...place, id: job.id, label: job.address, selected: true }]}
+          route={progress?.points}
+          routeDashed={route?.estimated}
+          me={position}
+          interactive
+        />
+        {isOnTheWay && progress?.nextTurn && <NextTurn turn={progress.nextTurn} />}
+      </View>
+      <StepTrack current="travel" />
+      <Row spread wrap>
+        {progress && <TimeLeft progress={progress} withArrival={isOnTheWay} />}
+        {!progress && isOnline && !error && (
+          <ActivityIndicator color={colors.navy} aria-label={t('common.loading')} />
+        )}
+        {isOnTheWay ? (
+          <SharingPill jobId={job.id} />
+        ) : (
+          <Pill tone="notice" label={t('trip.leaveBy', { time: timeText(leaveBy) })} />
+        )}
+      </Row>
+      {route?.estimated && <Notice text={t('trip.estimate')} />}
+      {!route && <FailureNotice of={{ error, retry: refetch }} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginHorizontal: -space.gutter, marginTop: -space.xs },
+  map: { width: '100%', aspectRatio: 1.2 },
+  turn: {
+    position: 'absolute',
+    top: 10,
+    left: space.gutter,
+    maxWidth: '76%',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radii.card,
+    backgroundColor: colors.navy,
+    ...shadows.hero,
+  },
+  turnWords: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { html } from '../../rules/html.js';
+import { formatPaise } from '../../rules/rupees.js';
+import { i18n } from '../locales/i18n.js';
+import { billLines, billOf, howHoursWereBilled, referenceLines } from '../utils/billText.js';
+import { dateText, timeSpanText } from '../utils/dates.js';
+import { skillName } from '../utils/figures.js';
+import { factTable, sheetOfPaper } from './sheetOfPaper.js';
+
+export function invoiceDocument(invoice, worker) {
+  const bill = billOf(invoice);
+  const status = { label: i18n.t('invoice.status'), value: i18n.t(`money.status.${invoice.status}.name`) };
+  const content = html`
+    <section class="columns">
+      <div>
+        <small>${i18n.t('invoice.worker')}</small>
+        <h2>${worker.name}</h2>
+      </div>
+      <div>
+        <small>${i18n.t('invoice.customer')}</small>
+        <h2>${invoice.customerName}</h2>
+        ${invoice.approxArea}
+      </div>
+    </section>
+    <section class="panel">
+      <h2>${skillName(invoice.skillId)}</h2>
+      <p><b>${dateText(invoice.actualStart)}, ${timeSpanText(invoice.actualStart, invoice.actualEnd)}</b></p>
+      <p>${invoice.description}</p>
+    </section>
+    <section>
+      ${factTable(billLines(bill))}
+      <div class="panel total">
+        <span>${i18n.t('money.total')}</span><span>${formatPaise(invoice.amount)}</span>
+      </div>
+      <small>${howHoursWereBilled(bill)}</small>
+    </section>
+    <section>${factTable([...referenceLines(invoice), status])}</section>
+  `;
+  return {
+    html: sheetOfPaper({ title: i18n.t('invoice.title'), content }),
+    fileName: `Kaampaas ${invoice.invoiceNo}`,
+  };
+}

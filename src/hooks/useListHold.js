@@ -1,0 +1,33 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+const NEAR_TOP_PX = 40;
+const LINGER_MS = 800;
+
+/** A list is held while it is scrolled down or a finger is on it. Spread `handlers` on the list. */
+export function useListHold() {
+  const [isTouched, setIsTouched] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const release = useRef(null);
+  useEffect(() => () => clearTimeout(release.current), []);
+
+  const handlers = useMemo(() => {
+    function onTouchStart() {
+      clearTimeout(release.current);
+      setIsTouched(true);
+    }
+    function onTouchEnd() {
+      clearTimeout(release.current);
+      release.current = setTimeout(() => setIsTouched(false), LINGER_MS);
+    }
+    const onScroll = ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NEAR_TOP_PX);
+    return { onTouchStart, onTouchEnd, onTouchCancel: onTouchEnd, onScroll, scrollEventThrottle: 50 };
+  }, []);
+
+  /** For when the list leaves the screen, and so will report no more. */
+  function letGo() {
+    setIsTouched(false);
+    setIsScrolled(false);
+  }
+
+  return { isHeld: isTouched || isScrolled, handlers, letGo };
+}

@@ -1,0 +1,39 @@
+import { useRuntime } from '../context/runtime.js';
+import { invoiceDocument } from '../documents/invoice.js';
+import { statementDocument } from '../documents/statement.js';
+import { useAction } from './useAction.js';
+import { useMe } from './useMe.js';
+import { usePages, useRecord } from './useServerData.js';
+
+const spanOf = ({ from, to }) => ({ from: from.toISOString(), to: to.toISOString() });
+
+export const useTotals = () => useRecord((queries) => queries.totals());
+
+export const useEarningDays = (period) => useRecord((queries) => queries.earningDays(spanOf(period)));
+
+export const useInvoices = () => usePages((queries) => queries.invoices());
+
+export const useInvoice = (jobId) => useRecord((queries) => queries.invoice(jobId));
+
+export const usePayouts = () => usePages((queries) => queries.payouts());
+
+export function usePayout() {
+  const { api } = useRuntime();
+  return useAction((input, id) => api.money.payOut(id), {
+    refreshes: ['totals', 'invoices', 'invoice', 'payouts'],
+  });
+}
+
+export function useInvoiceSharing() {
+  const { documents } = useRuntime().device;
+  const me = useMe();
+  return useAction((invoice) => documents.sharePdf(invoiceDocument(invoice, me)), { worksOffline: true });
+}
+
+export function useStatementSharing() {
+  const { device, clock } = useRuntime();
+  const me = useMe();
+  return useAction((statement) => device.documents.sharePdf(statementDocument(statement, me, clock.now())), {
+    worksOffline: true,
+  });
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { isActive } from '../../rules/jobSteps.js';
+import { kindOf } from '../../rules/notificationKinds.js';
+import { useRuntime, useStoreField } from '../context/runtime.js';
+import { useMyJobs } from './useJobs.js';
+import { useMarkRead } from './useNotifications.js';
+
+const home = () => ['Tabs', { screen: 'Home' }];
+const ofJob =
+  (screen) =>
+  ({ targetId }) => [screen, { jobId: targetId }];
+const payouts = () => ['Payouts'];
+
+/** Where a notification leads: by its type, or failing that by its kind. */
+const DESTINATIONS = {
+  job_new: ofJob('JobDetail'),
+  job_burst: home,
+  off_duty: home,
+  reminder: ofJob('ActiveJob'),
+  payment_available: ofJob('Invoice'),
+  payment_failed: ofJob('Invoice'),
+  test_alert: () => ['AlertCheck'],
+  just_joined: () => ['Kyc', { isJoining: true }],
+  bids: () => ['Tabs', { screen: 'MyJobs', params: { tab: 'bids' } }],
+  awards: ofJob('ActiveJob'),
+  cancels: ofJob('ActiveJob'),
+  chat: ofJob('JobChat'),
+  payouts,
+  badges: ({ skillId }) => ['Badge', { skillId }],
+  kyc: () => ['Kyc'],
+  support: ({ targetId }) => ['Ticket', { ticketId: targetId }],
+};
+
+/** Gives a function that marks a notification read and goes to what it is about. */
+export function useOpenTarget() {
+  const navigation = useNavigation();
+  const markRead = useMarkRead();
+  return useCallback(
+    (target) => {
+      if (target.id) markRead({ ids: [target.id] });
+      const [screen, params] = (DESTINATIONS[target.type] ?? DESTINATIONS[kindOf(target.type)] ?? home)(
+        target,
+      );
+      navigation.navigate(screen, params, { pop: true });
+    },
+    [navigation, markRead],
+  );
+}
+
+/** Follows a tap on an alert, also one that came before there was a screen. */
+export function useWantedTarget() {
+  const { wanted } = useRuntime();
+  const target = useStoreField(wanted, 'target');
+  const open = useOpenTarget();
+  useEffect(() => {
+    if (!target) return;
+    wanted.set({ target: null });
+    open(target);
+  }, [wanted, target, open]);
+}
+
+/** An app that was killed during a job starts at that job. */
+export function useResumeActiveJob() {
+  const { wanted } = useRuntime();
+  const navigation = useNavigation();
+  const { data, rows } = useMyJobs('active');
+  const hasLooked = useRef(false);
+  useEffect(() => {
+    if (!data || hasLooked.current) return;
+    hasLooked.current = true;
+    const job = rows.find(isActive);
+    if (job && !wanted.get().target && navigation.isFocused())
+      navigation.navigate('ActiveJob', { jobId: job.id });
+  }, [data, rows, navigation, wanted]);
+}

@@ -1,0 +1,82 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime } from '../context/runtime.js';
+import { Failure } from '../utils/failure.js';
+import { useAction } from './useAction.js';
+
+/** Something read from the phone's own settings, read again whenever the app comes back to the front. */
+function usePhoneSetting(name, read) {
+  const { data, refetch } = useQuery({
+    queryKey: ['phone', name],
+    queryFn: () => read(),
+    networkMode: 'always',
+    staleTime: 0,
+  });
+  return [data, refetch];
+}
+
+/** `allow` asks the system, and opens its settings when the system will no longer ask. */
+function usePermission(name, read, request, settingsPage) {
+  const { device } = useRuntime();
+  const [status, readAgain] = usePhoneSetting(name, read);
+  async function allow() {
+    const answer = await request();
+    if (answer !== 'granted' && status !== 'undetermined')
+      await device.systemSettings.open(settingsPage(answer));
+    await readAgain();
+  }
+  return { status, allow, ask: () => request().finally(readAgain) };
+}
+
+export function useLocationPermission() {
+  const { location } = useRuntime().device;
+  return usePermission('location', location.permission, location.requestPermission, (answer) =>
+    answer === 'off' ? 'location' : 'app',
+  );
+}
+
+export function useBackgroundPermission() {
+  const { location } = useRuntime().device;
+  return usePermission(
+    'background',
+    location.backgroundPermission,
+    location.requestBackgroundPermission,
+    () => 'app',
+  );
+}
+
+export function useNotificationPermission() {
+  const { notifications } = useRuntime().device;
+  return usePermission(
+    'notifications',
+    notifications.permission,
+    notifications.requestPermission,
+    () => 'notifications',
+  );
+}
+
+export const useIsBatterySaverOn = () =>
+  usePhoneSetting('batterySaver', useRuntime().device.notifications.batterySaverOn)[0];
+
+/** An action that hands where the phone is to `onPoint`. */
+export const useLocating = (onPoint) =>
+  useAction(useFreshFix(), { worksOffline: true, onDone: ({ lat, lng }) => onPoint({ lat, lng }) });
+
+/** Gives a function that asks for precise location if it must, and fails without it. */
+export function useLocationDemand() {
+  const { device, queryClient } = useRuntime();
+  return async function demandLocation() {
+    const status = await device.location.requestPermission();
+    queryClient.invalidateQueries({ queryKey: ['phone'] });
+    if (status !== 'granted') throw new Failure('location_denied');
+  };
+}
+
+/** Gives a function that finds where the phone is now. */
+export function useFreshFix() {
+  const { location } = useRuntime().device;
+  const demandLocation = useLocationDemand();
+  return async function freshFix() {
+    await demandLocation();
+    return location.currentFix().catch(() => Promise.reject(new Failure('no_fix')));
+  };
+}

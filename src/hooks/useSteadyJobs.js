@@ -1,0 +1,27 @@
+import { useMemo, useState } from 'react';
+import { useRuntime, useStoreField } from '../context/runtime.js';
+
+/** Rows that left stay in place, marked `isGone`. New rows join only at the end, where they move nothing. */
+export function holdInPlace(shown, latest) {
+  const latestById = new Map(latest.map((job) => [job.id, job]));
+  const shownIds = new Set(shown.map((job) => job.id));
+  const lastKnown = latest.findLastIndex((job) => shownIds.has(job.id));
+  const kept = shown.map((job) => latestById.get(job.id) ?? (job.isGone ? job : { ...job, isGone: true }));
+  return [...kept, ...latest.slice(lastKnown + 1)];
+}
+
+/** A live list that does not move while `isHeld`. `waiting` counts the jobs kept back meanwhile. */
+export function useSteadyJobs(latest, { isHeld, listKey }) {
+  const hiddenIds = useStoreField(useRuntime().dismissed, 'jobIds');
+  const [state, setState] = useState({ shown: latest, latest, isHeld, listKey });
+  if (state.latest !== latest || state.isHeld !== isHeld || state.listKey !== listKey) {
+    const shown = isHeld && state.listKey === listKey ? holdInPlace(state.shown, latest) : latest;
+    setState({ shown, latest, isHeld, listKey });
+  }
+
+  const jobs = useMemo(
+    () => state.shown.filter((job) => !hiddenIds.includes(job.id)),
+    [state.shown, hiddenIds],
+  );
+  return { jobs, waiting: state.latest.length - state.shown.filter((job) => !job.isGone).length };
+}

@@ -1,0 +1,74 @@
+import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { kmBetween } from '../../rules/geo.js';
+import { hasStrayed, routeProgress } from '../../rules/routeProgress.js';
+import { estimatedTravelSeconds, leaveBy } from '../../rules/travel.js';
+import { useRuntime, useStoreField } from '../context/runtime.js';
+import { useMe } from './useMe.js';
+
+const REROUTE_AT_MOST_EVERY_MS = 5000;
+const RETRY_ESTIMATE_AFTER_MS = 60_000;
+
+const routeKey = (job) => ['route', job.id];
+const lastKnownPlace = (me) => ({ lat: me.currentLat, lng: me.currentLng });
+
+/** The way to a job, what is left of it from here, and a new route when the worker leaves it. */
+export function useTrip(job) {
+  const { api, device, tracker } = useRuntime();
+  const me = useMe();
+  const { travelMode: mode, language } = me;
+  const trackedFix = useStoreField(tracker, 'fix');
+  const fix = useStoreField(tracker, 'jobId') === job.id ? trackedFix : null;
+
+  async function findRoute() {
+    const { lat, lng } =
+      tracker.get().fix ?? (await device.location.currentFix().catch(() => lastKnownPlace(me)));
+    return { ...(await api.jobs.route(job.id, { lat, lng, mode })), askedFrom: { lat, lng }, mode, language };
+  }
+  const {
+    data: route,
+    error,
+    dataUpdatedAt,
+    refetch,
+  } = useQuery({ queryKey: routeKey(job), queryFn: findRoute });
+
+  useEffect(() => {
+    if (!route) return;
+    const ageMs = Date.now() - dataUpdatedAt;
+    const isOutdated =
+      route.mode !== mode ||
+      route.language !== language ||
+      (route.estimated && ageMs > RETRY_ESTIMATE_AFTER_MS) ||
+      (fix && ageMs > REROUTE_AT_MOST_EVERY_MS && hasStrayed(route, fix));
+    if (isOutdated) refetch({ cancelRefetch: false });
+  }, [route, dataUpdatedAt, mode, language, fix, refetch]);
+
+  const position = fix ?? route?.askedFrom;
+  const progress = useMemo(() => route && routeProgress(route, position), [route, position]);
+  return { route, progress, position, error, refetch };
+}
+
+/** When to leave for each job: by its route where one is known, else by an estimate. */
+export function useLeaveTimes(jobs) {
+  const me = useMe();
+  const routes = useQueries({
+    queries: jobs.map((job) => ({ queryKey: routeKey(job), queryFn: skipToken })),
+  });
+  return jobs.map((job, index) =>
+    leaveBy(
+      job,
+      routes[index].data?.seconds ??
+        estimatedTravelSeconds(kmBetween(lastKnownPlace(me), job), me.travelMode),
+    ),
+  );
+}
+
+export function useSharing(jobId) {
+  const { tracker } = useRuntime();
+  const isTracked = useStoreField(tracker, 'jobId') === jobId;
+  return {
+    isSharing: useStoreField(tracker, 'isSharing') && isTracked,
+    wasStopped: useStoreField(tracker, 'stoppedJobId') === jobId,
+    shareAgain: () => tracker.stopFor(null),
+  };
+}

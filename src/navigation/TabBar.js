@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../components/common/Icon.js';
+import { Touch } from '../components/common/Touch.js';
+import { Txt } from '../components/common/Txt.js';
+import { ActiveJobBar } from '../components/work/ActiveJobBar.js';
+import { colors } from '../styles/theme.js';
+
+const ICONS = { Home: 'compass', MyJobs: 'briefcase', Earnings: 'wallet', Profile: 'person' };
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <ActiveJobBar />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(({ name }, index) => {
+          const isActive = index === state.index;
+          const color = isActive ? colors.link : colors.textMuted;
+          return (
+            <Touch
+              key={name}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />
+              <Txt size="caption" bold={isActive} center color={color}>
+                {t(`tabs.${name}`)}
+              </Txt>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  tab: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,40 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { boundedQueries, KEPT } from './cacheBounds.js';
+
+const FRESH_MS = 30_000;
+
+export function createQueryClient() {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // A retry that finds the app offline waits there, and runs when it is back.
+      queries: { staleTime: FRESH_MS, retry: (failures, error) => error.code === 'offline' && failures < 5 },
+      // By default a write made offline would be held and sent later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  for (const root of Object.keys(KEPT)) queryClient.setQueryDefaults([root], { gcTime: Infinity });
+  return queryClient;
+}
+
+/** Gives a function that loads the stored cache. From now on every change is saved. */
+export function keepCacheSaved(queryClient, storage) {
+  const persister = createAsyncStoragePersister({
+    key: 'cache',
+    storage: {
+      getItem: storage.read,
+      setItem: storage.write,
+      removeItem: (name) => storage.write(name, null),
+    },
+    serialize: (saved) => ({
+      ...saved,
+      clientState: { mutations: [], queries: boundedQueries(saved.clientState.queries) },
+    }),
+    deserialize: (saved) => saved,
+  });
+  // A failed refetch must not drop what was there before.
+  const shouldDehydrateQuery = ({ queryKey, state }) => queryKey[0] in KEPT && state.data !== undefined;
+  persistQueryClientSubscribe({ queryClient, persister, dehydrateOptions: { shouldDehydrateQuery } });
+  return () => persistQueryClientRestore({ queryClient, persister, maxAge: Infinity });
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button.js';
+import { FailureNotice } from '../../components/common/Notice.js';
+import { useMe, useRestore } from '../../hooks/useMe.js';
+import { useSignOut } from '../../hooks/useSignIn.js';
+import { dateText } from '../../utils/dates.js';
+import { PendingDeletion } from './Farewell.js';
+
+export function RestoreAccount() {
+  const { t } = useTranslation();
+  const { purgeAt } = useMe();
+  const restore = useRestore();
+  const signOut = useSignOut();
+  return (
+    <PendingDeletion text={t('deletion.restoreText', { date: dateText(purgeAt) })}>
+      <FailureNotice of={restore} />
+      <Button label={t('deletion.restore')} busy={restore.busy} onPress={restore.run} />
+      <Button look="plain" label={t('settings.signOut')} busy={signOut.busy} onPress={signOut.run} />
+    </PendingDeletion>
+  );
+}

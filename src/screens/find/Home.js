@@ -1,0 +1,123 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SectionTitle } from '../../components/common/Card.js';
+import { Chip } from '../../components/common/Chip.js';
+import { Column } from '../../components/common/layout.js';
+import { Notice } from '../../components/common/Notice.js';
+import { Page } from '../../components/common/Page.js';
+import { PagedList } from '../../components/common/PagedList.js';
+import { DutyHero } from '../../components/find/DutyHero.js';
+import { DayFilter, SkillFilter } from '../../components/find/JobFilters.js';
+import { JobsMap } from '../../components/find/JobsMap.js';
+import { NoJobs } from '../../components/find/NoJobs.js';
+import { Openings } from '../../components/find/Openings.js';
+import { SuggestedRow } from '../../components/find/SuggestedRow.js';
+import { offerRows } from '../../components/find/SwipeToDismiss.js';
+import { useListHold } from '../../hooks/useListHold.js';
+import { useJobOverview, useMatchedJobs } from '../../hooks/useMatching.js';
+import { useMe } from '../../hooks/useMe.js';
+import { useSteadyJobs } from '../../hooks/useSteadyJobs.js';
+import { space } from '../../styles/theme.js';
+
+const renderOffer = offerRows(false);
+
+export function Home({ navigation, route }) {
+  const { t } = useTranslation();
+  const { online, kycStatus } = useMe();
+  const { skillId, day } = route.params ?? {};
+  const [showsMap, setShowsMap] = useState(false);
+  const [showsDays, setShowsDays] = useState(false);
+  const list = useRef(null);
+
+  const overview = useJobOverview();
+  const source = useMatchedJobs({ sort: 'nearest', skillId, day });
+  const { isHeld, handlers, letGo } = useListHold();
+  const { jobs, waiting } = useSteadyJobs(source.rows, { isHeld, listKey: `${skillId} ${day}` });
+  const filtering = { filters: { skillId, day }, counts: overview?.counts, onChange: navigation.setParams };
+  const isFiltered = Boolean(skillId || day);
+
+  function toggleMap() {
+    letGo();
+    setShowsMap(!showsMap);
+  }
+
+  const filters = (
+    <Column>
+      <SkillFilter {...filtering} showsMap={showsMap} onToggleMap={toggleMap} />
+      {(showsDays || day) && <DayFilter {...filtering} />}
+    </Column>
+  );
+
+  if (showsMap) {
+    return (
+      <Page isTab title={t('common.appName')} source={source}>
+        <View style={styles.overMap}>{filters}</View>
+        <JobsMap source={source} jobs={jobs} />
+      </Page>
+    );
+  }
+
+  const header = (
+    <>
+      <DutyHero />
+      {!online && kycStatus === 'verified' && (
+        <Notice
+          tone="brand"
+          icon="moon"
+          title={t('home.offDuty')}
+          text={overview?.total ? t('home.waiting', { count: overview.total }) : t('home.goOnline')}
+        />
+      )}
+      <SuggestedRow isHeld={isHeld} />
+      {(jobs.length > 0 || isFiltered) && (
+        <>
+          <SectionTitle
+            title={t('home.nearest')}
+            link={{
+              icon: 'calendar-outline',
+              label: t(`home.day.${day ?? 'any'}`),
+              onPress: () => setShowsDays(!showsDays),
+            }}
+          />
+          {filters}
+        </>
+      )}
+    </>
+  );
+  const clearFilters = () => navigation.setParams({ skillId: undefined, day: undefined });
+
+  return (
+    <Page isTab title={t('common.appName')} source={source}>
+      <View style={styles.fill}>
+        <PagedList
+          ref={list}
+          source={source}
+          rows={jobs}
+          renderItem={renderOffer}
+          header={header}
+          empty={<NoJobs overview={overview} onClearFilters={isFiltered && clearFilters} />}
+          footer={<Openings openings={overview?.openings} />}
+          {...handlers}
+        />
+        {waiting > 0 && (
+          <View style={styles.news}>
+            <Chip
+              role="button"
+              selected
+              icon={{ name: 'arrow-up' }}
+              label={t('home.newJobs', { count: waiting })}
+              onPress={() => list.current.scrollToOffset({ offset: 0 })}
+            />
+          </View>
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overMap: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  news: { position: 'absolute', top: 0, alignSelf: 'center' },
+});

@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BID_NOTE_LENGTH, isBiddingOpen } from '../../../rules/bidding.js';
+import { readRupees, textLength } from '../../../rules/typedInput.js';
+import { Button, LinkButton } from '../../components/common/Button.js';
+import { BackOrConfirm } from '../../components/common/ConfirmSheet.js';
+import { Row } from '../../components/common/layout.js';
+import { Unloaded } from '../../components/common/Loaded.js';
+import { FailureNotice } from '../../components/common/Notice.js';
+import { Placeholder } from '../../components/common/Placeholder.js';
+import { Sheet } from '../../components/common/Sheet.js';
+import { BidForm, WaitNotice } from '../../components/find/BidForm.js';
+import { OfferCustomer, OfferHero, OfferPlace, WhyThisJob } from '../../components/find/OfferFacts.js';
+import { useDraft } from '../../hooks/useDraft.js';
+import { useBidding, useDismissal, useOffer, useWithdrawal } from '../../hooks/useMatching.js';
+import { useNewsOnScreen } from '../../hooks/useNotifications.js';
+import { useNow } from '../../hooks/useNow.js';
+import { refusalText } from '../../utils/failure.js';
+import { rateText } from '../../utils/figures.js';
+
+const GONE = ['job_taken', 'job_withdrawn', 'bidding_closed', 'not_found'];
+const RATE_REFUSALS = ['bid_too_high', 'bid_too_low', 'bid_beyond_limits', 'rate_unreadable'];
+
+function OfferActions({ job, bidding, onBid }) {
+  const { t } = useTranslation();
+  const withdrawal = useWithdrawal(job.id);
+  if (job.myBid) {
+    return (
+      <>
+        <WaitNotice job={job} title={t('bid.pendingAt', { rate: rateText(job.myBid.rate) })} />
+        <FailureNotice of={withdrawal} />
+        <Button
+          look="plain"
+          label={t('bid.withdraw')}
+          busy={withdrawal.busy}
+          onPress={() => withdrawal.run(job.myBid.id)}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <FailureNotice of={bidding} />
+      <Row>
+        <Button look="plain" label={t('bid.open')} onPress={onBid} share={1} />
+        <Button
+          label={t('bid.accept', { rate: rateText(job.offeredRate) })}
+          busy={bidding.busy}
+          onPress={() => bidding.run({ rate: job.offeredRate })}
+          share={2}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function JobDetail({ navigation, route }) {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+  const source = useOffer(jobId);
+  const job = source.data;
+  const now = useNow();
+  const dismiss = useDismissal();
+  const [isBidding, setIsBidding] = useState(false);
+  const [bid, setBid] = useDraft(`bid ${jobId}`, { rate: String(job?.offeredRate), note: '' });
+  const bidding = useBidding(jobId, {
+    onDone() {
+      setBid(undefined);
+      setIsBidding(false);
+    },
+  });
+  useNewsOnScreen('job_new', jobId);
+  useNewsOnScreen('job_awarded', jobId);
+
+  function showBidForm(isShown) {
+    bidding.reset();
+    setIsBidding(isShown);
+  }
+
+  const sheet = (content, footer, view = 'outcome') => (
+    <Sheet label={t('offer.title')} footer={footer} view={view}>
+      {content}
+    </Sheet>
+  );
+
+  if (job?.awardedWorkerId) {
+    return sheet(
+      <Placeholder icon="checkmark" tone="money" title={t('offer.won')} text={t('offer.wonText')} />,
+      <Button label={t('offer.openJob')} onward onPress={() => navigation.replace('ActiveJob', { jobId })} />,
+    );
+  }
+  const goneBecause =
+    GONE.find((code) => code === source.error?.code) ?? (job && !isBiddingOpen(job, now) && 'bidding_closed');
+  if (goneBecause) {
+    return sheet(
+      <Placeholder icon="hourglass-outline" title={refusalText(goneBecause)} text={t('offer.goneText')} />,
+      <Button label={t('offer.seeOthers')} onPress={navigation.goBack} />,
+    );
+  }
+  if (!job) return sheet(<Unloaded source={source} skeleton={{ hero: true, cards: 2 }} />);
+
+  if (isBidding && !job.myBid) {
+    return sheet(
+      <BidForm
+        job={job}
+        bid={bid}
+        onChange={setBid}
+        isRateWrong={
+          RATE_REFUSALS.includes(bidding.error?.code) && bidding.input.rate === readRupees(bid.rate)
+        }
+      />,
+      <BackOrConfirm
+        action={bidding}
+        onBack={() => showBidForm(false)}
+        label={t('bid.send')}
+        onward
+        disabled={textLength(bid.note) > BID_NOTE_LENGTH}
+        onPress={() => bidding.run({ rate: readRupees(bid.rate), note: bid.note })}
+      />,
+      'bid',
+    );
+  }
+
+  function hide() {
+    navigation.goBack();
+    dismiss(jobId);
+  }
+
+  return sheet(
+    <>
+      <OfferHero job={job} />
+      <WhyThisJob job={job} />
+      <OfferPlace job={job} />
+      <OfferCustomer job={job} />
+      {!job.myBid && <LinkButton icon="eye-off-outline" label={t('home.notInterested')} onPress={hide} />}
+    </>,
+    <OfferActions job={job} bidding={bidding} onBid={() => showBidForm(true)} />,
+    'detail',
+  );
+}

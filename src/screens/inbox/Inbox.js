@@ -1,0 +1,93 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { alertLook } from '../../components/alerts/alertLooks.js';
+import { LinkButton } from '../../components/common/Button.js';
+import { Card } from '../../components/common/Card.js';
+import { ChipChoice } from '../../components/common/Chip.js';
+import { IconTile } from '../../components/common/Icon.js';
+import { Column, Row } from '../../components/common/layout.js';
+import { FailureNotice } from '../../components/common/Notice.js';
+import { Page } from '../../components/common/Page.js';
+import { DayHeading, PagedList } from '../../components/common/PagedList.js';
+import { Placeholder } from '../../components/common/Placeholder.js';
+import { Caption, Txt } from '../../components/common/Txt.js';
+import { useMarkAllRead, useNotifications, useUnreadCount } from '../../hooks/useNotifications.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useOpenTarget } from '../../hooks/useOpening.js';
+import { colors, radii, space } from '../../styles/theme.js';
+import { dayText, startsDay, timeText } from '../../utils/dates.js';
+import { notificationText, targetOf } from '../../utils/notificationText.js';
+
+const InboxRow = memo(function InboxRow({ notification, today, onOpen }) {
+  const { t } = useTranslation();
+  const { title, body } = notificationText(notification, today);
+  const { icon, tone } = alertLook(notification.type);
+  return (
+    <Card onPress={() => onOpen(targetOf(notification))} style={!notification.read && styles.unread}>
+      <Row top gap={space.md}>
+        <IconTile name={icon} tone={tone} round />
+        <Column grow>
+          <Txt bold>{title}</Txt>
+          <Txt size="small" color={colors.textSoft} numberOfLines={3}>
+            {body}
+          </Txt>
+          <Caption>{timeText(notification.createdAt)}</Caption>
+        </Column>
+        {!notification.read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+      </Row>
+    </Card>
+  );
+});
+
+export function Inbox() {
+  const { t } = useTranslation();
+  const [unreadOnly, setUnreadOnly] = useState(false);
+  const source = useNotifications(unreadOnly);
+  const hasUnread = useUnreadCount() > 0;
+  const markAll = useMarkAllRead();
+  const open = useOpenTarget();
+  const today = useToday();
+  const filters = [
+    { value: false, label: t('common.all') },
+    { value: true, label: t('inbox.unread') },
+  ];
+
+  const header = (
+    <>
+      <Row spread wrap gap={0}>
+        <ChipChoice options={filters} value={unreadOnly} onChange={setUnreadOnly} />
+        {hasUnread && <LinkButton label={t('inbox.markAll')} busy={markAll.busy} onPress={markAll.run} />}
+      </Row>
+      <FailureNotice of={markAll} />
+    </>
+  );
+  return (
+    <Page title={t('inbox.title')} source={source}>
+      <PagedList
+        source={source}
+        header={header}
+        empty={
+          <Placeholder
+            icon="notifications-outline"
+            title={unreadOnly ? t('inbox.allRead') : t('inbox.empty')}
+            text={t('inbox.emptyText')}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <>
+            {startsDay(source.rows, index, (row) => row.createdAt) && (
+              <DayHeading text={dayText(item.createdAt, today)} />
+            )}
+            <InboxRow notification={item} today={today} onOpen={open} />
+          </>
+        )}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  unread: { borderColor: colors.navySoft },
+  dot: { width: 10, height: 10, marginTop: 7, borderRadius: radii.round, backgroundColor: colors.link },
+});

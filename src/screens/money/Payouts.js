@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { formatPaise } from '../../../rules/rupees.js';
+import { Card } from '../../components/common/Card.js';
+import { Hairline } from '../../components/common/layout.js';
+import { Page } from '../../components/common/Page.js';
+import { PagedList } from '../../components/common/PagedList.js';
+import { Pill } from '../../components/common/Pill.js';
+import { Placeholder } from '../../components/common/Placeholder.js';
+import { FactRow, InfoRow } from '../../components/common/rows.js';
+import { Txt } from '../../components/common/Txt.js';
+import { PAYOUT_LOOKS } from '../../components/money/moneyLooks.js';
+import { usePayouts } from '../../hooks/useMoney.js';
+import { colors } from '../../styles/theme.js';
+import { dateTimeText } from '../../utils/dates.js';
+import { accountText } from '../../utils/figures.js';
+
+function PayoutCard({ payout }) {
+  const { t } = useTranslation();
+  const { status, amount, reason, payoutRef } = payout;
+  return (
+    <Card style={{ gap: 6, paddingTop: 6 }}>
+      <InfoRow {...PAYOUT_LOOKS[status]} title={formatPaise(amount)} detail={dateTimeText(payout.createdAt)}>
+        <Pill tone={PAYOUT_LOOKS[status].tone} label={t(`payout.status.${status}.name`)} />
+      </InfoRow>
+      <Hairline />
+      <FactRow label={t('payout.to')} value={accountText(payout)} />
+      {payoutRef && <FactRow label={t('money.reference')} value={payoutRef} />}
+      {status !== 'paid' && (
+        <Txt size="small" color={colors.textSoft}>
+          {t(`payout.status.${status}.text`, { amount, reason })}
+        </Txt>
+      )}
+    </Card>
+  );
+}
+
+export function Payouts() {
+  const { t } = useTranslation();
+  const source = usePayouts();
+  return (
+    <Page title={t('payout.history')} source={source}>
+      <PagedList
+        source={source}
+        renderItem={({ item }) => <PayoutCard payout={item} />}
+        empty={<Placeholder icon="swap-horizontal" title={t('payout.empty')} text={t('payout.emptyText')} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { PROFILE_STEPS, ProfileWizard } from '../../components/profile/ProfileWizard.js';
+import { useRuntime } from '../../context/runtime.js';
+import { useFormDraft } from '../../hooks/useDraft.js';
+import { useMe, useProfileSave } from '../../hooks/useMe.js';
+import { formFrom, profileFrom } from '../../utils/profileForm.js';
+import { SignOut } from '../settings/SignOut.js';
+
+const ALL_STEPS = Object.keys(PROFILE_STEPS);
+
+export function ProfileSetup() {
+  const { wanted } = useRuntime();
+  const { form, change, discard } = useFormDraft('profile', { ...formFrom(useMe()), step: 0 });
+  const [isLeaving, setIsLeaving] = useState(false);
+  const save = useProfileSave({
+    onDone() {
+      discard();
+      wanted.set({ target: { type: 'just_joined' } });
+    },
+  });
+
+  return (
+    <>
+      <ProfileWizard
+        names={ALL_STEPS}
+        step={form.step}
+        onStep={(step) => change({ step })}
+        onLeave={() => setIsLeaving(true)}
+        form={form}
+        change={change}
+        save={save}
+        onFinish={() => save.run(profileFrom(form))}
+      />
+      {isLeaving && <SignOut onClose={() => setIsLeaving(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { NOTIFICATION_KINDS } from '../../../rules/notificationKinds.js';
+import { KIND_LOOKS } from '../../components/alerts/alertLooks.js';
+import { RowsCard } from '../../components/common/Card.js';
+import { FailureNotice } from '../../components/common/Notice.js';
+import { Body, Footer, Page } from '../../components/common/Page.js';
+import { SwitchRow } from '../../components/common/rows.js';
+import { Txt } from '../../components/common/Txt.js';
+import { useMe, usePreferenceChange } from '../../hooks/useMe.js';
+import { colors } from '../../styles/theme.js';
+
+export function AlertSwitches() {
+  const { t } = useTranslation();
+  const saved = useMe().mutedKinds;
+  const save = usePreferenceChange();
+  const shown = save.busy ? save.input.mutedKinds : saved;
+  const turn = (kind, on) =>
+    save.run({ mutedKinds: on ? saved.filter((other) => other !== kind) : [...saved, kind] });
+  return (
+    <Page title={t('settings.switches')}>
+      <Body>
+        <Txt color={colors.textSoft}>{t('settings.switchesHint')}</Txt>
+        <RowsCard>
+          {NOTIFICATION_KINDS.map((kind) => (
+            <SwitchRow
+              key={kind}
+              {...KIND_LOOKS[kind]}
+              title={t(`settings.kind.${kind}`)}
+              on={!shown.includes(kind)}
+              busy={shown.includes(kind) !== saved.includes(kind)}
+              onChange={(on) => turn(kind, on)}
+            />
+          ))}
+        </RowsCard>
+      </Body>
+      {save.error && (
+        <Footer>
+          <FailureNotice of={save} />
+        </Footer>
+      )}
+    </Page>
+  );
+}

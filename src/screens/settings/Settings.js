@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { RowsCard, SectionTitle } from '../../components/common/Card.js';
+import { LanguageChoice } from '../../components/common/LanguageChoice.js';
+import { FailureNotice } from '../../components/common/Notice.js';
+import { Body, Page } from '../../components/common/Page.js';
+import { MenuRow } from '../../components/common/rows.js';
+import { Caption } from '../../components/common/Txt.js';
+import { useDevice } from '../../context/runtime.js';
+import { useDataDownload } from '../../hooks/useAccount.js';
+import { useMe } from '../../hooks/useMe.js';
+import { phoneText } from '../../utils/figures.js';
+
+export function Settings({ navigation }) {
+  const { t } = useTranslation();
+  const { version } = useDevice();
+  const { phone } = useMe();
+  const download = useDataDownload();
+  const open = (screen) => () => navigation.navigate(screen);
+  return (
+    <Page title={t('settings.title')}>
+      <Body>
+        <SectionTitle title={t('settings.language')} />
+        <LanguageChoice />
+        <RowsCard>
+          <MenuRow
+            icon="notifications-outline"
+            title={t('settings.switches')}
+            onPress={open('AlertSwitches')}
+          />
+          <MenuRow icon="pulse" title={t('alertCheck.title')} onPress={open('AlertCheck')} />
+          <MenuRow icon="finger-print" title={t('passkeys.title')} onPress={open('Passkeys')} />
+        </RowsCard>
+        <RowsCard>
+          <MenuRow icon="lock-closed-outline" title={t('dataNotice.title')} onPress={open('DataNotice')} />
+          <MenuRow
+            icon="download-outline"
+            title={t('settings.download')}
+            busy={download.busy}
+            onPress={download.run}
+          />
+        </RowsCard>
+        <FailureNotice of={download} />
+        <RowsCard>
+          <MenuRow
+            icon="log-out-outline"
+            title={t('settings.signOut')}
+            detail={phoneText(phone)}
+            onPress={open('SignOut')}
+          />
+          <MenuRow
+            icon="trash-outline"
+            tone="danger"
+            title={t('deletion.title')}
+            onPress={open('DeleteAccount')}
+          />
+        </RowsCard>
+        <Caption center>{t('settings.version', { version })}</Caption>
+      </Body>
+    </Page>
+  );
+}

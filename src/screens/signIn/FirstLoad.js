@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Unloaded } from '../../components/common/Loaded.js';
+import { Body, Page } from '../../components/common/Page.js';
+import { TopBar } from '../../components/common/TopBar.js';
+
+/** Between signing in and knowing who has. */
+export function FirstLoad({ source }) {
+  const { t } = useTranslation();
+  return (
+    <Page top={<TopBar title={t('common.appName')} />}>
+      <Body>
+        <Unloaded source={source} skeleton={{ hero: true }} />
+      </Body>
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MOST_OVERTIME_HOURS } from '../../../rules/jobSteps.js';
+import { payInPaise } from '../../../rules/pay.js';
+import { formatPaise } from '../../../rules/rupees.js';
+import { Card } from '../../components/common/Card.js';
+import { ChipChoice } from '../../components/common/Chip.js';
+import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
+import { FactRow } from '../../components/common/rows.js';
+import { useJobStep } from '../../hooks/useJobs.js';
+import { colors } from '../../styles/theme.js';
+import { firstName, minutesText } from '../../utils/figures.js';
+
+const MORE_HOURS = [0.5, 1, 2, 3];
+
+export function AskOvertime({ navigation, route }) {
+  const { t } = useTranslation();
+  const { job } = route.params;
+  const [more, setMore] = useState(1);
+  const hours = Math.min(MOST_OVERTIME_HOURS, job.overtimeHours + more);
+  const ask = useJobStep(job.id, 'overtime', { onDone: () => navigation.goBack() });
+  return (
+    <ConfirmSheet
+      title={t('overtime.title')}
+      text={t('overtime.text', { name: firstName(job.customerName) })}
+      action={ask}
+      confirm={{ label: t('overtime.send'), onPress: () => ask.run({ hours }) }}
+    >
+      <ChipChoice
+        options={MORE_HOURS.map((value) => ({ value, label: minutesText(value * 60) }))}
+        value={more}
+        onChange={setMore}
+      />
+      <Card>
+        <FactRow
+          label={t('overtime.extraPay')}
+          value={formatPaise(payInPaise(job.rate, hours - job.overtimeHours))}
+          color={colors.money}
+        />
+      </Card>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Page } from '../../components/common/Page.js';
+import { Touch } from '../../components/common/Touch.js';
+import { Txt } from '../../components/common/Txt.js';
+import { BidList, WonJobList } from '../../components/work/myJobLists.js';
+import { colors, space, TOUCH_SIZE } from '../../styles/theme.js';
+
+const TABS = ['upcoming', 'active', 'bids', 'history'];
+
+export function MyJobs({ navigation, route }) {
+  const { t } = useTranslation();
+  const shown = route.params?.tab ?? 'upcoming';
+  return (
+    <Page
+      isTab
+      title={t('tabs.MyJobs')}
+      source={{ queryKey: shown === 'bids' ? ['bids'] : ['myJobs', shown] }}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map((tab) => (
+          <Touch
+            key={tab}
+            role="tab"
+            aria-selected={tab === shown}
+            onPress={() => navigation.setParams({ tab })}
+            style={[styles.tab, tab === shown && styles.shown]}
+          >
+            <Txt size="small" bold center color={tab === shown ? colors.link : colors.textMuted}>
+              {t(`myJobs.${tab}.tab`)}
+            </Txt>
+          </Touch>
+        ))}
+      </View>
+      {shown === 'bids' ? <BidList /> : <WonJobList key={shown} tab={shown} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', marginBottom: space.sm, borderBottomWidth: 1, borderColor: colors.border },
+  tab: {
+    flexGrow: 1,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  shown: { borderColor: colors.link },
+});

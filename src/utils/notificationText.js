@@ -1,0 +1,24 @@
+import { i18n } from '../locales/i18n.js';
+import { dayTimeText } from './dates.js';
+import { levelName, skillName } from './figures.js';
+
+/** What a tap needs to know. All strings, since the phone's shade carries nothing else. */
+export const targetOf = ({ id, type, targetId, params }) => ({
+  id,
+  type,
+  targetId: targetId ?? '',
+  skillId: params.skillId ?? '',
+});
+
+/** A notification is stored as a type and facts, so it reads in whatever language is chosen now. */
+export function notificationText({ type, params }, now) {
+  const facts = {
+    ...params,
+    skill: params.skillId && skillName(params.skillId),
+    level: params.level && levelName(params.level),
+    when: params.startAt && dayTimeText(params.startAt, now),
+    cause: type === 'ticket_opened' ? i18n.t(`ticketCauses.${params.cause}`) : undefined,
+  };
+  const options = { count: params.count, context: params.cause, replace: facts };
+  return { title: i18n.t(`alerts.${type}.title`, options), body: i18n.t(`alerts.${type}.body`, options) };
+}
