@@ -1,4 +1,3 @@
-import { TextInput } from 'react-native';
 import manifest from '../../package.json';
 import { createPushChannel } from '../../src/services/pushChannel.js';
 import { DrawnMap } from './map/DrawnMap.js';
@@ -40,7 +39,8 @@ export function createBrowserDevice({ serverUrl }) {
     photos,
     SelfieCamera: DrawnSelfieCamera,
     Map: DrawnMap,
-    SheetInput: TextInput,
+    // Here a photo lives inside its draft, and a document in its own tab.
+    eraseFiles() {},
     passkeys,
     documents,
     speech,

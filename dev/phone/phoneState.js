@@ -1,4 +1,4 @@
-import { createStore } from './createStore.js';
+import { createStore } from '../../src/utils/store.js';
 import { dropBanner } from './os/overlays.js';
 
 const STORAGE_KEY = 'dev-phone';
@@ -6,6 +6,7 @@ const STORAGE_KEY = 'dev-phone';
 const DEFAULTS = {
   // What the desk and the journeys set.
   position: { lat: 12.9352, lng: 77.6245 },
+  walksByItself: true,
   mocked: false,
   gpsSignal: true,
   locationPermission: 'granted',
@@ -30,7 +31,7 @@ const DEFAULTS = {
   lastCall: null,
   lastShare: null,
   lastSpeech: null,
-  lastDocument: null,
+
   hapticCount: 0,
 };
 

@@ -34,6 +34,7 @@ export function addDeskRoutes(server) {
   app.get('/dev/desk', async (request) => ({
     ...(await atTheDesk(request)),
     logins: TEST_LOGINS,
+    lastSms: server.sms.messages[0],
     now: ctx.clock.now(),
     bankMode: await server.bank.mode(),
     networkCut: server.network.isCut(),

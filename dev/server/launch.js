@@ -25,14 +25,14 @@ export async function launchDevServer() {
   await createDatabaseIfMissing(DATABASE_URL).catch((error) =>
     giveUp(`Cannot use PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL in .env.`),
   );
-  const { ROUTING_URL, DEV_TOWN } = process.env;
+  const routingUrl = process.env.ROUTING_URL;
   const server = await startDevServer({
     databaseUrl: DATABASE_URL,
     port: SERVER_PORT,
     appOrigin: `http://localhost:${APP_PORT}`,
-    gateways: ROUTING_URL ? { routing: createRoutingGateway({ url: ROUTING_URL }) } : {},
+    gateways: routingUrl ? { routing: createRoutingGateway({ url: routingUrl }) } : {},
   });
-  const town = DEV_TOWN === 'off' ? null : await openTown(server);
+  const town = process.env.DEV_TOWN === 'off' ? null : await openTown(server);
   return {
     url: server.url,
     async close() {

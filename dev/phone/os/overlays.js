@@ -1,4 +1,4 @@
-import { createStore } from '../createStore.js';
+import { createStore } from '../../../src/utils/store.js';
 
 /** What the phone draws over the app. None of it outlives a reload. */
 export const overlays = createStore({ banners: [], dialogs: [] });

@@ -1,5 +1,3 @@
-import { phone } from '../phoneState.js';
-
 export const documents = {
   /** Opens the document in a new tab, where the browser's Print saves it as an A4 PDF. */
   async sharePdf({ html, fileName }) {
@@ -7,11 +5,12 @@ export const documents = {
     if (!tab) throw new Error('The browser blocked the new tab');
     tab.addEventListener('load', () => {
       // Print offers the title as the file's name.
-      tab.document.title = fileName.replace(/\.pdf$/i, '');
-      const paper = tab.document.createElement('style');
-      paper.textContent = '@page { size: A4 }';
-      tab.document.head.append(paper);
+      tab.document.title = fileName;
     });
-    phone.set({ lastDocument: fileName });
+  },
+
+  async shareJson({ json, fileName }) {
+    const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    Object.assign(document.createElement('a'), { href, download: `${fileName}.json` }).click();
   },
 };

@@ -1,4 +1,4 @@
-import { createListeners } from '../../../src/services/listeners.js';
+import { createListeners } from '../../../src/utils/listeners.js';
 import { phone } from '../phoneState.js';
 import { askFor } from './permissions.js';
 

@@ -1,0 +1,11 @@
+import which from 'which';
+import '../../dev/environment.js';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function launchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH || NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH in .env.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
