@@ -24,10 +24,14 @@ export const findForDelivery = (db, id) =>
       (select coalesce(json_agg(worker_id), '[]') from notifications where id = n.id and read) as read_by
     from notifications n where id = ${id} limit 1`);
 
+/** The index keeps the read apart from the unread, so a page is the newest of a page from each. */
 export const notificationsOf = (db, workerId, { cursor, unread }) =>
   db.rows(sql`
-    select id, seq, worker_id, type, target_id, params, read, created_at from notifications
-    where worker_id = ${workerId} ${unread ? sql`and not read` : empty} ${cursor ? sql`and seq < ${cursor[0]}` : empty}
+    select n.* from (values (false) ${unread ? empty : sql`, (true)`}) wanted (read), lateral (
+      select id, seq, worker_id, type, target_id, params, read, created_at from notifications
+      where worker_id = ${workerId} and read = wanted.read ${cursor ? sql`and seq < ${cursor[0]}` : empty}
+      order by seq desc limit ${PAGE_SIZE + 1}
+    ) n
     order by seq desc limit ${PAGE_SIZE + 1}`);
 
 export const countUnread = (db, workerId) =>

@@ -3,8 +3,8 @@ import { startOfIndianDay } from '../../rules/indianTime.js';
 import { toPage } from '../core/paging.js';
 import { findOpenings } from './openings.js';
 import { explainer } from './reasons.js';
-import { countBySkillAndDay } from './searchSql.js';
-import { findSeeker, matchedOffers } from './sql.js';
+import { countBySkillAndDay, rankedMatches } from './searchSql.js';
+import { findSeeker, rankedOffers } from './sql.js';
 
 export const DAYS = ['today', 'tomorrow', 'later'];
 
@@ -45,7 +45,9 @@ export async function listMatchedJobs({ db, clock }, workerId, query) {
   const search = searchOf(seeker, now);
   const page = { sort: query.sort, after: query.cursor, limit: query.limit + 1 };
   const [offers, counts] = await Promise.all([
-    seeker.online ? matchedOffers(db, workerId, narrowed(search, seeker, query, now), page) : [],
+    seeker.online
+      ? rankedOffers(db, workerId, rankedMatches(narrowed(search, seeker, query, now), page))
+      : [],
     query.sort === 'nearest' && !query.cursor && overview(db, search, seeker, now),
   ]);
   const { jobs, nextCursor } = toPage('jobs', offers, (job) => [job.rank, job.startAt, job.id], query.limit);

@@ -9,6 +9,9 @@ import { DAYS, listMatchedJobs } from './matchedJobs.js';
 import { usualRates } from './offers.js';
 import { deleteDismissal, insertDismissal } from './sql.js';
 
+// Coerced, an empty value would be zero.
+const numberInQuery = z.string().trim().min(1).transform(Number);
+
 const opening = z.object({
   kind: z.enum(['radius', 'slot', 'skill']),
   jobs: z.int(),
@@ -59,7 +62,7 @@ export function matchingRoutes(route, ctx) {
     'GET /rates',
     {
       summary: 'What won near a point in the last 30 days, for each skill with five such jobs',
-      query: { lat: z.coerce.number().pipe(latitude), lng: z.coerce.number().pipe(longitude) },
+      query: { lat: numberInQuery.pipe(latitude), lng: numberInQuery.pipe(longitude) },
       reply: pageSchema('rates', usualRate),
     },
     async ({ query }) => ({

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { rankedMatches } from './searchSql.js';
+import { isoTime } from '../core/isoTime.js';
+import { unseenList } from './unseenList.js';
 
 /** All that matching needs to know of a worker, in one round trip. */
 export const findSeeker = (db, workerId) =>
@@ -13,7 +14,8 @@ export const findSeeker = (db, workerId) =>
       array(select job_id from dismissals where worker_id = w.id) as dismissed_ids
     from workers w, lateral (
       select range_agg(tstzrange(start_at, end_at)) as busy_hours,
-        json_agg(json_build_object('startAt', start_at, 'hours', hours, 'lat', lat, 'lng', lng)) as jobs
+        json_agg(json_build_object('startAt', ${isoTime(sql`start_at`)}, 'hours', hours, 'lat', lat, 'lng', lng)
+          order by start_at) as jobs
       from jobs where awarded_worker_id = w.id and ended_at is null and status <> 'open' and actual_end is null
     ) held
     where w.id = ${workerId}`);
@@ -28,10 +30,11 @@ const offerColumns = (workerId) => sql`
   (select count(*) from jobs
     where awarded_worker_id = ${workerId} and customer_id = j.customer_id and status = 'completed') as jobs_together`;
 
-export const matchedOffers = (db, workerId, search, page) =>
+/** `ranking` is a query that gives `job_id, rank, start_at`. */
+export const rankedOffers = (db, workerId, ranking) =>
   db.rows(sql`
     select ${offerColumns(workerId)}, m.rank
-    from (${rankedMatches(search, page)}) m join jobs j on j.id = m.job_id join customers c on c.id = j.customer_id
+    from (${ranking}) m join jobs j on j.id = m.job_id join customers c on c.id = j.customer_id
     order by m.rank, m.start_at, m.job_id`);
 
 export const findOffer = (db, workerId, jobId) =>
@@ -55,7 +58,7 @@ export const winningRates = (db, { skillIds, lat, lng, since, fewestJobs }) =>
     select skill.id as skill_id, count(*) as jobs,
       percentile_disc(0.25) within group (order by won.rate) as low,
       percentile_disc(0.75) within group (order by won.rate) as high
-    from unnest(${skillIds}::text[]) skill (id), generate_series(-1, 1) north, generate_series(-1, 1) east,
+    from unnest(${unseenList(skillIds, 'text')}) skill (id), generate_series(-1, 1) north, generate_series(-1, 1) east,
       lateral (
         select rate from jobs
         where skill_id = skill.id and rate_cell(pin_lat) = rate_cell(${lat}) + north

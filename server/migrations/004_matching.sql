@@ -22,20 +22,25 @@ create function lat_band(lat float8) returns int language sql immutable parallel
 return floor(lat * 50)::int;
 
 -- The 0.02° latitude bands that a circle touches, each with a span of longitude that holds its part of it.
+-- The planner can't see inside PL/pgSQL, so it keeps one plan for all circles, and plans no search twice.
 create function search_windows(lat float8, lng float8, km float8)
-returns table (band int, west float8, east float8) language sql immutable parallel safe rows 6
-begin atomic
-  select band, lng - half_width, lng + half_width
-  from (select km / 111::float8 as reach) circle,
-    generate_series(lat_band(lat - reach), lat_band(lat + reach)) band,
-    lateral (select greatest(0, band / 50::float8 - lat, lat - (band + 1) / 50::float8) as gap) edge,
-    lateral (
-      select case
-        when abs(lat) > 80 or abs(lng) > 178 then 360
-        else sqrt(greatest(0, reach * reach - gap * gap)) / cos(radians(abs(lat) + reach))
-      end as half_width
-    ) width;
-end;
+returns table (band int, west float8, east float8) language plpgsql immutable strict parallel safe rows 6 as $$
+declare
+  reach float8 := km / 111;
+  stretch float8 := 1 / cos(radians(abs(lat) + reach));
+  wraps_around boolean := abs(lat) > 80 or abs(lng) > 178;
+  gap float8;
+  half_width float8;
+begin
+  for crossed in lat_band(lat - reach) .. lat_band(lat + reach) loop
+    gap := greatest(0, crossed / 50::float8 - lat, lat - (crossed + 1) / 50::float8);
+    half_width := case when wraps_around then 360 else sqrt(greatest(0, reach * reach - gap * gap)) * stretch end;
+    band := crossed;
+    west := lng - half_width;
+    east := lng + half_width;
+    return next;
+  end loop;
+end $$;
 
 create table open_jobs (
   job_id uuid primary key references jobs on delete cascade,
@@ -71,12 +76,16 @@ where j.status = 'open';
 create function sync_open_job() returns trigger language plpgsql as $$
 begin
   delete from open_jobs where job_id = new.id;
-  insert into open_jobs select * from open_job_rows where job_id = new.id;
+  if new.status = 'open' then
+    insert into open_jobs select * from open_job_rows where job_id = new.id;
+  else
+    delete from dismissals where job_id = new.id;
+  end if;
   return null;
 end $$;
 create trigger job_opened after insert on jobs
   for each row when (new.status = 'open') execute function sync_open_job();
-create trigger job_closed after update on jobs
+create trigger open_job_changed after update on jobs
   for each row when (old.status = 'open') execute function sync_open_job();
 
 create function sync_scored_rating() returns trigger language plpgsql as $$
@@ -144,7 +153,7 @@ create trigger skills_changed after insert or delete on worker_skills
 
 create table dismissals (
   worker_id uuid not null references workers on delete cascade,
-  job_id uuid not null references open_jobs on delete cascade,
+  job_id uuid not null references jobs on delete cascade,
   primary key (worker_id, job_id)
 );
 create index dismissals_by_job on dismissals (job_id);

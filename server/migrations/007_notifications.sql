@@ -12,7 +12,7 @@ create table notifications (
   expires_at timestamptz not null,
   primary key (id, worker_id)
 );
-create index notifications_by_worker on notifications (worker_id, seq);
+create index notifications_by_worker on notifications (worker_id, read, seq);
 create index notifications_to_text on notifications (sms_due_at) where sms_due_at is not null;
 create index notifications_by_expiry on notifications (expires_at);
 
