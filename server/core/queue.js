@@ -64,11 +64,13 @@ async function startRunner(ctx, { tasks, schedule }) {
     parsedCronItems: parseCronItems(cronItems),
     taskList: taskListFor(ctx, tasks, Object.assign({}, ...Object.values(schedule))),
   });
+  // After either failure a runner may neither work nor finish stopping, so nothing waits for it.
+  const failed = new Promise((resolve) => {
+    runner.events.once('worker:getJob:error', resolve).once('pool:fatalError', resolve);
+  });
   // It refuses to stop twice.
-  const stop = () => runner.stop().catch(() => {});
-  // A runner whose first fetch fails remembers that failure for good.
-  runner.events.once('worker:getJob:error', stop);
-  return { stop, ended: runner.promise };
+  const stop = () => void runner.stop().catch(() => {});
+  return { stop, ended: Promise.race([runner.promise, failed.then(stop)]) };
 }
 
 /** `schedule` maps a cron pattern to its sweeps. A runner that a lost connection ends is replaced. */
@@ -84,7 +86,7 @@ export async function startQueue(ctx, work) {
         ctx.log.error({ err: error }, 'the queue could not restart');
         return runner;
       });
-      if (isStopping) await runner.stop();
+      if (isStopping) runner.stop();
       await runner.ended;
     }
   }
@@ -93,7 +95,8 @@ export async function startQueue(ctx, work) {
   return {
     async stop() {
       isStopping = true;
-      await Promise.all([runner.stop(), ended]);
+      runner.stop();
+      await ended;
     },
   };
 }

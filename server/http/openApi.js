@@ -3,12 +3,12 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
 
-const REFUSAL = {
-  description: 'A refusal',
+const REFUSAL_BODY = {
   type: 'object',
   required: ['code', 'message'],
   properties: { code: { type: 'string' }, message: { type: 'string' }, params: { type: 'object' } },
 };
+const REFUSAL = { description: 'A refusal', content: { 'application/json': { schema: REFUSAL_BODY } } };
 
 function describeRoute({ schema: { form, ...schema } = {}, ...route }) {
   const upload = form && { body: form, consumes: ['multipart/form-data'] };

@@ -59,7 +59,7 @@ const INPUTS = {
     ifsc: 'SBIN0001234',
     code: '123456',
   }),
-  'GET /rates': () => TOWN_CENTRE,
+  'GET /rates': () => ({ lat: '12.93', lng: '77.62' }),
   'POST /bids': ({ job }) => ({ id: randomUUID(), jobId: job.id, rate: 220, note: 'I live nearby' }),
   'POST /jobs/:id/arrived': ({ job }) => ({ lat: job.lat, lng: job.lng, mocked: false }),
   'POST /jobs/:id/start': ({ job }) => ({ code: job.startCode }),

@@ -72,17 +72,24 @@ test('a stop ends a long sweep after the rows in hand', async () => {
   assert.deepEqual(handled, [1, 2, 3, 4]);
 });
 
-test('the queue outlives a connection cut just as a task is marked done', async (t) => {
-  const slow = await queueWithSlow(t, (cutShort) => ({ tasks: { cutShort } }));
-  await enqueue(db, 'cutShort', {});
-  await eventually(() => assert.equal(slow.runs, 1));
+test('the queue outlives a connection cut as one task is marked done, with others in hand', async (t) => {
+  const inHand = [];
+  const cutShort = () => inHand.length < 5 && new Promise((finish) => inHand.push(finish));
+  const queue = await startQueue(ctx, { tasks: { cutShort }, schedule: {} });
+  t.after(queue.stop);
+  for (let count = 0; count < 5; count++) await enqueue(db, 'cutShort', {});
+  await eventually(() => assert.equal(inHand.length, 5));
+
   await db.transaction(async (tx) => {
-    // Until this commits it holds the task's row, so the statement that marks it done waits to be cut.
+    // Until this commits it holds the tasks' rows, so the statement that marks one done waits to be cut.
     await freeTasksHeldFor(tx, 0);
-    slow.finish();
+    inHand[0]();
     await eventually(async () => assert.ok(await cutConnections(databaseUrl, sql`wait_event_type = 'Lock'`)));
   });
-  await eventually(async () => assert.equal(await queued('cutShort'), 0));
+  for (const [index, finish] of inHand.entries()) {
+    finish();
+    await eventually(async () => assert.ok((await queued('cutShort')) <= 5 - index));
+  }
   await enqueue(db, 'cutShort', {});
   await eventually(async () => assert.equal(await queued('cutShort'), 0));
 });
