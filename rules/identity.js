@@ -43,7 +43,8 @@ export function birthDateProblem(dob, now) {
 }
 
 export const changesIdentity = (worker, { name, dob }) =>
-  worker.kycStatus === 'verified' && (tidyName(name) !== worker.name || dob !== worker.dob);
+  ['pending', 'verified'].includes(worker.kycStatus) &&
+  (tidyName(name) !== worker.name || dob !== worker.dob);
 
 const LAST_FOUR = { aadhaar: /^\d{4}$/, pan: /^\d{3}[A-Z]$/ };
 

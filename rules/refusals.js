@@ -33,6 +33,7 @@ export const WORKER_REFUSALS = {
 
   kyc_required: [403, 'Your ID check (KYC) must be verified first.'],
   kyc_already_sent: [409, 'Your KYC has already been sent.'],
+  account_change_needs_code: [409, 'To change your payout account, use Payout account in Profile.'],
   cover_missing: [400, 'Cover the number on the card before you send it.'],
   aadhaar_last4_invalid: [400, 'Type the last 4 digits of your Aadhaar.'],
   pan_last4_invalid: [400, 'A PAN ends with 3 digits and a letter, like 234F.'],

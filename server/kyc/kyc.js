@@ -2,11 +2,17 @@ import { readIdLast4 } from '../../rules/identity.js';
 import { notify } from '../alerts/notifications.js';
 import { cleanPhoto } from '../core/images.js';
 import { tellWorker } from '../core/live.js';
-import { found, Refusal } from '../core/refusal.js';
+import { found, invalidInput, Refusal } from '../core/refusal.js';
 import { inTransaction } from '../core/transaction.js';
 import { findWorker, lockWorker, updateWorker } from '../workers/sql.js';
 import { sealPayoutAccount } from './payoutAccount.js';
-import { closeKycRecord, kycQueue, replaceKycRecord, savePayoutAccount, sealedImages } from './sql.js';
+import {
+  closeKycRecord,
+  findPayoutAccount,
+  replaceKycRecord,
+  savePayoutAccount,
+  sealedImages,
+} from './sql.js';
 
 const CARD_SIDE = 1600;
 const SELFIE_SIDE = 1024;
@@ -16,12 +22,22 @@ function checkMaySubmit(worker) {
   if (!['none', 'rejected'].includes(worker.kycStatus)) throw new Refusal('kyc_already_sent');
 }
 
+/** A second KYC keeps the account in use: a stolen session must not be able to redirect the money. */
+async function accountFor({ db, vault }, workerId, form) {
+  const inUse = await findPayoutAccount(db, workerId);
+  const named = form.payoutMethod && sealPayoutAccount({ vault }, form);
+  if (!inUse && !named) throw invalidInput('payoutMethod', 'is needed the first time');
+  const differs = inUse && named && !vault.open(inUse.sealedAccount).equals(vault.open(named.sealedAccount));
+  if (differs) throw new Refusal('account_change_needs_code');
+  return inUse ?? named;
+}
+
 export async function submitKyc(ctx, workerId, form) {
   checkMaySubmit(await findWorker(ctx.db, workerId));
   if (!form.cover?.length) throw new Refusal('cover_missing');
   const { idLast4, problem } = readIdLast4(form.idType, form.idLast4);
   if (problem) throw new Refusal(problem);
-  const { method, masked, sealedAccount } = sealPayoutAccount(ctx, form);
+
   const [front, selfie] = await Promise.all([
     cleanPhoto(form.front, { longestSide: CARD_SIDE, cover: form.cover }),
     cleanPhoto(form.selfie, { longestSide: SELFIE_SIDE }),
@@ -29,6 +45,7 @@ export async function submitKyc(ctx, workerId, form) {
 
   await inTransaction(ctx, async ({ db, clock, vault }) => {
     checkMaySubmit(await lockWorker(db, workerId));
+    const { method, masked, sealedAccount } = await accountFor({ db, vault }, workerId, form);
     await replaceKycRecord(db, {
       workerId,
       idType: form.idType,
@@ -42,14 +59,6 @@ export async function submitKyc(ctx, workerId, form) {
     });
     await updateWorker(db, workerId, { kycStatus: 'pending', kycRejectReason: null });
   });
-}
-
-/** A second KYC can name another account without a sign-in code, so the reviewer is told when it does. */
-export async function waitingKycRecords({ db, vault }, after) {
-  return (await kycQueue(db, after)).map(({ sealedAccount, sealedAccountInUse: inUse, ...record }) => ({
-    ...record,
-    changesPayoutAccount: inUse !== null && !vault.open(inUse).equals(vault.open(sealedAccount)),
-  }));
 }
 
 export const decideKyc = (ctx, workerId, { status, reason = null }) =>

@@ -26,6 +26,7 @@ const kycForm = z.object({
     .optional()
     .describe('JSON [{x, y, width, height}], as fractions of the upright card'),
   ...account,
+  payoutMethod: account.payoutMethod.optional(),
   front: file,
   selfie: file,
 });

@@ -2,8 +2,11 @@ import sql, { empty } from 'sql-template-tag';
 import { columnsAndValues } from '../core/database.js';
 import { PAGE_SIZE } from '../core/paging.js';
 
+export const deleteKycRecord = (db, workerId) =>
+  db.run(sql`delete from kyc_records where worker_id = ${workerId}`);
+
 export async function replaceKycRecord(db, record) {
-  await db.run(sql`delete from kyc_records where worker_id = ${record.workerId}`);
+  await deleteKycRecord(db, record.workerId);
   await db.run(sql`insert into kyc_records ${columnsAndValues(record)}`);
 }
 
@@ -14,8 +17,7 @@ export const closeKycRecord = (db, workerId, now) =>
 
 export const kycQueue = (db, after) =>
   db.rows(sql`
-    select k.worker_id, w.name, w.dob, k.id_type, k.id_last4, k.payout_method, k.payout_ref, k.submitted_at,
-      k.sealed_account, (select sealed_account from payout_accounts where worker_id = w.id) as sealed_account_in_use
+    select k.worker_id, w.name, w.dob, k.id_type, k.id_last4, k.payout_method, k.payout_ref, k.submitted_at
     from kyc_records k join workers w on w.id = k.worker_id
     where k.reviewed_at is null and w.deletion_requested_at is null
       ${after ? sql`and (k.submitted_at, k.worker_id) > (${after[0]}, ${after[1]})` : empty}

@@ -6,7 +6,8 @@ import { withJob } from '../jobs/changes.js';
 import { completeWithHours } from '../jobs/completion.js';
 import { wonJob } from '../jobs/schemas.js';
 import { findDetailedJob } from '../jobs/sql.js';
-import { decideKyc, readKycImage, waitingKycRecords } from '../kyc/kyc.js';
+import { decideKyc, readKycImage } from '../kyc/kyc.js';
+import { kycQueue } from '../kyc/sql.js';
 import { messageInput, ticket } from '../support/schemas.js';
 import { ticketQueue } from '../support/sql.js';
 import { answerTicket, closeTicket } from '../support/tickets.js';
@@ -19,7 +20,6 @@ const waitingKyc = z.object({
   idLast4: z.string(),
   payoutMethod: z.string(),
   payoutRef: z.string(),
-  changesPayoutAccount: z.boolean(),
   submittedAt: time,
   frontUrl: z.string(),
   selfieUrl: z.string(),
@@ -59,7 +59,7 @@ function kycReviewRoutes(route, ctx) {
       reply: pageSchema('kyc', waitingKyc),
     },
     async ({ query }) =>
-      toPage('kyc', (await waitingKycRecords(ctx, query.cursor)).map(withImages), (row) => [
+      toPage('kyc', (await kycQueue(ctx.db, query.cursor)).map(withImages), (row) => [
         row.submittedAt,
         row.workerId,
       ]),

@@ -3,6 +3,7 @@ import { birthDateProblem, changesIdentity, nameProblem, tidyName } from '../../
 import { cleanPhoto } from '../core/images.js';
 import { Refusal } from '../core/refusal.js';
 import { inTransaction } from '../core/transaction.js';
+import { deleteKycRecord } from '../kyc/sql.js';
 import { moveFields } from './area.js';
 import { lockWorker, replacePhoto, replaceSkills, updateWorker } from './sql.js';
 
@@ -28,8 +29,11 @@ export function saveProfile(ctx, workerId, { name, dob, skills, availability, ho
       freeMinutes: asMultirange(weekRanges(availability)),
       ...(startsAtHome && { locationSource: 'home' }),
       ...moveFields(worker, area, now),
-      ...(changesIdentity(worker, { name, dob }) && { kycStatus: 'none', online: false }),
     });
+    if (changesIdentity(worker, { name, dob })) {
+      await updateWorker(db, workerId, { kycStatus: 'none', online: false });
+      await deleteKycRecord(db, workerId);
+    }
     await replaceSkills(db, workerId, skills);
   });
 }
