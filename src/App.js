@@ -31,7 +31,7 @@ export function App({ runtime }) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar style="dark" />
-            <CrashBoundary onCrash={runtime.device.crashReports.report}>
+            <CrashBoundary>
               <SessionGate />
               <BannerHost />
             </CrashBoundary>

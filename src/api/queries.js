@@ -1,3 +1,5 @@
+import { startOfIndianDay } from '../../rules/indianTime.js';
+
 const single = (queryKey, queryFn) => ({ queryKey, queryFn });
 
 /** `listName` is the field that holds a page's rows. */
@@ -12,7 +14,7 @@ const paged = (queryKey, listName, fetchPage) => ({
 export const rowsOf = (data, listName) => data?.pages.flatMap((page) => page[listName]) ?? [];
 
 /** Every read that the app makes, as React Query options. A key's first part is what gets refreshed and kept. */
-export function createQueries(api, queryClient) {
+export function createQueries({ api, queryClient, clock }) {
   /** Starts a single record from a list that already holds it, so that it opens at once, and offline. */
   function seededFrom(root, listName, matches) {
     const holder = () =>
@@ -56,7 +58,11 @@ export function createQueries(api, queryClient) {
       gcTime: 0,
     }),
     chat: (jobId) => paged(['chat', jobId], 'messages', (page) => api.jobs.messages(jobId, page)),
-    totals: () => single(['totals'], () => api.money.totals()),
+    totals: () =>
+      single(['totals'], async () => ({
+        ...(await api.money.totals()),
+        day: startOfIndianDay(clock.now()).getTime(),
+      })),
     earningDays: (span) => single(['earningDays', span], () => api.money.days(span)),
     invoices: () => paged(['invoices'], 'invoices', api.money.invoices),
     invoice: (jobId) => ({

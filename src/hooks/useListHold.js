@@ -7,6 +7,7 @@ const LINGER_MS = 800;
 export function useListHold() {
   const [isTouched, setIsTouched] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  const list = useRef(null);
   const release = useRef(null);
   useEffect(() => () => clearTimeout(release.current), []);
 
@@ -20,7 +21,14 @@ export function useListHold() {
       release.current = setTimeout(() => setIsTouched(false), LINGER_MS);
     }
     const onScroll = ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NEAR_TOP_PX);
-    return { onTouchStart, onTouchEnd, onTouchCancel: onTouchEnd, onScroll, scrollEventThrottle: 50 };
+    return {
+      ref: list,
+      onTouchStart,
+      onTouchEnd,
+      onTouchCancel: onTouchEnd,
+      onScroll,
+      scrollEventThrottle: 50,
+    };
   }, []);
 
   /** For when the list leaves the screen, and so will report no more. */
@@ -29,5 +37,7 @@ export function useListHold() {
     setIsScrolled(false);
   }
 
-  return { isHeld: isTouched || isScrolled, handlers, letGo };
+  const showTop = () => list.current?.scrollToOffset({ offset: 0 });
+
+  return { isHeld: isTouched || isScrolled, handlers, letGo, showTop };
 }

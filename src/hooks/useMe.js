@@ -3,6 +3,9 @@ import { useRuntime } from '../context/runtime.js';
 import { useAction } from './useAction.js';
 import { useRecord } from './useServerData.js';
 
+/** Where the worker is seeking jobs. */
+export const placeOf = (me) => ({ lat: me.currentLat, lng: me.currentLng });
+
 export const useMeRecord = (options) => useRecord((queries) => queries.me(), options);
 
 /** The signed-in worker. Screens behind the sign-in are drawn only once this is known. */

@@ -3,11 +3,19 @@ import { invoiceDocument } from '../documents/invoice.js';
 import { statementDocument } from '../documents/statement.js';
 import { useAction } from './useAction.js';
 import { useMe } from './useMe.js';
+import { useToday } from './useNow.js';
 import { usePages, useRecord } from './useServerData.js';
 
 const spanOf = ({ from, to }) => ({ from: from.toISOString(), to: to.toISOString() });
 
 export const useTotals = () => useRecord((queries) => queries.totals());
+
+/** In paise. A figure saved on an earlier day is not today's. */
+export function useTodaysEarnings() {
+  const totals = useTotals().data;
+  const today = useToday();
+  return totals && (totals.day === today ? totals.today : 0);
+}
 
 export const useEarningDays = (period) => useRecord((queries) => queries.earningDays(spanOf(period)));
 

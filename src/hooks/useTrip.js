@@ -4,13 +4,12 @@ import { kmBetween } from '../../rules/geo.js';
 import { hasStrayed, routeProgress } from '../../rules/routeProgress.js';
 import { estimatedTravelSeconds, leaveBy } from '../../rules/travel.js';
 import { useRuntime, useStoreField } from '../context/runtime.js';
-import { useMe } from './useMe.js';
+import { placeOf, useMe } from './useMe.js';
 
 const REROUTE_AT_MOST_EVERY_MS = 5000;
 const RETRY_ESTIMATE_AFTER_MS = 60_000;
 
 const routeKey = (job) => ['route', job.id];
-const lastKnownPlace = (me) => ({ lat: me.currentLat, lng: me.currentLng });
 
 /** The way to a job, what is left of it from here, and a new route when the worker leaves it. */
 export function useTrip(job) {
@@ -21,8 +20,7 @@ export function useTrip(job) {
   const fix = useStoreField(tracker, 'jobId') === job.id ? trackedFix : null;
 
   async function findRoute() {
-    const { lat, lng } =
-      tracker.get().fix ?? (await device.location.currentFix().catch(() => lastKnownPlace(me)));
+    const { lat, lng } = tracker.get().fix ?? (await device.location.currentFix().catch(() => placeOf(me)));
     return { ...(await api.jobs.route(job.id, { lat, lng, mode })), askedFrom: { lat, lng }, mode, language };
   }
   const {
@@ -57,8 +55,7 @@ export function useLeaveTimes(jobs) {
   return jobs.map((job, index) =>
     leaveBy(
       job,
-      routes[index].data?.seconds ??
-        estimatedTravelSeconds(kmBetween(lastKnownPlace(me), job), me.travelMode),
+      routes[index].data?.seconds ?? estimatedTravelSeconds(kmBetween(placeOf(me), job), me.travelMode),
     ),
   );
 }

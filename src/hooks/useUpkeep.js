@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { metersBetween } from '../../rules/geo.js';
 import { NOTIFICATION_KINDS } from '../../rules/notificationKinds.js';
 import { useIsOnline, useRuntime } from '../context/runtime.js';
-import { useLocationChange, useMe, usePreferenceChange } from './useMe.js';
+import { placeOf, useLocationChange, useMe, usePreferenceChange } from './useMe.js';
 import { useTotals } from './useMoney.js';
 import { useUnreadCount } from './useNotifications.js';
 import { useLocationPermission } from './usePermissions.js';
@@ -24,7 +24,7 @@ function useGpsRefresh() {
       const fix = await device.location.currentFix().catch(() => null);
       const me = queryClient.getQueryData(queries.me().queryKey);
       if (!fix || me?.locationSource !== 'gps') return;
-      const hasMoved = metersBetween(fix, { lat: me.currentLat, lng: me.currentLng }) > WORTH_MOVING_METERS;
+      const hasMoved = metersBetween(fix, placeOf(me)) > WORTH_MOVING_METERS;
       if (hasMoved) move({ lat: fix.lat, lng: fix.lng, source: 'gps' });
     }
     refresh();

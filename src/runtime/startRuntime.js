@@ -43,7 +43,7 @@ export function startRuntime(device, transport = { openSocket }) {
   });
   const socket = transport.openSocket(serverUrl, (give) => give({ token: session.get().token }));
   const api = createApi(http, socket);
-  const queries = createQueries(api, queryClient);
+  const queries = createQueries({ api, queryClient, clock });
   keepConnected(socket, {
     session,
     connection,

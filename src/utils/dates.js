@@ -60,6 +60,13 @@ export function dayText(time, now) {
 
 export const dayTimeText = (time, now) => `${dayText(time, now)}, ${timeText(time)}`;
 
+/** For the middle of a sentence: only the time if it is today. */
+export function whenText(time, now) {
+  const daysAhead = indianDayNumber(time) - indianDayNumber(now);
+  if (daysAhead === 0) return timeText(time);
+  return daysAhead === 1 ? i18n.t('dates.tomorrowAt', { time: timeText(time) }) : dayTimeText(time, now);
+}
+
 export function ageText(ms) {
   if (ms < MINUTE_MS) return i18n.t('dates.justNow');
   if (ms < HOUR_MS) return i18n.t('dates.minutesAgo', { minutes: Math.floor(ms / MINUTE_MS) });

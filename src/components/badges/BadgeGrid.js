@@ -9,12 +9,16 @@ import { ProgressBar } from '../common/ProgressBar.js';
 import { Caption, Txt } from '../common/Txt.js';
 import { Medal } from './Medal.js';
 
-function BadgeTile({ badge: { skillId, level, paused, completedJobs, next, fiveStarJobs } }) {
+function BadgeTile({ badge: { skillId, level, paused, completedJobs, next, standing, fiveStarJobs } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toNext = next
     ? t('badges.toNextShort', { count: next.jobsLeft, level: levelName(next.level) })
     : t('badges.top');
+  // With enough jobs and no badge, it is the rating that is in the way.
+  const isHeldBack = level === 'none' && next?.level !== 'bronze';
+  const toMend =
+    standing === 'unrated' ? t('badges.needsRating') : t('badges.mendShort', { count: fiveStarJobs });
   return (
     <Card onPress={() => navigation.navigate('Badge', { skillId })} style={styles.tile}>
       <Medal level={level} skillId={skillId} size={60} />
@@ -25,7 +29,7 @@ function BadgeTile({ badge: { skillId, level, paused, completedJobs, next, fiveS
         <Caption center>{paused ? t('badges.paused') : levelName(level)}</Caption>
       </Column>
       <ProgressBar label={toNext} share={next ? completedJobs / next.jobs : 1} />
-      <Caption center>{paused ? t('badges.mendShort', { count: fiveStarJobs }) : toNext}</Caption>
+      <Caption center>{isHeldBack ? toMend : toNext}</Caption>
     </Card>
   );
 }

@@ -11,12 +11,15 @@ import { Caption, Txt } from '../common/Txt.js';
 import { Medal } from './Medal.js';
 
 /** The way to the next level. With `justGrew`, the bar is seen to take in the last job. */
-export function NextLevel({ badge: { completedJobs, next }, justGrew = false }) {
+export function NextLevel({ badge: { level, completedJobs, next }, justGrew = false }) {
   const { t } = useTranslation();
-  const title = next
+  const justReached =
+    justGrew && BADGE_LADDER.some((rung) => rung.level === level && rung.jobs === completedJobs);
+  const toGo = next
     ? t('badges.toNext', { count: next.jobsLeft, level: levelName(next.level) })
     : t('badges.top');
-  const goal = next?.jobs ?? completedJobs;
+  const title = justReached ? t('badges.reached', { level: levelName(level) }) : toGo;
+  const goal = next && !justReached ? next.jobs : completedJobs;
   return (
     <Column gap={space.sm}>
       <Row spread>

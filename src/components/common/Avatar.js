@@ -24,7 +24,12 @@ export function Avatar({ name, photoUrl, size = 44, vivid = false }) {
         <Icon name="person" size={size / 2} color={ink} />
       )}
       {photoUrl ? (
-        <Image source={{ uri: photoUrl }} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: photoUrl }}
+          accessibilityLabel={name}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -1,9 +1,9 @@
 import Svg, { Path } from 'react-native-svg';
 import { BRAND_MARK, colors } from '../../styles/theme.js';
 
-export function BrandMark({ size = 84 }) {
+export function BrandMark() {
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+    <Svg width={80} height={80} viewBox="0 0 100 100" aria-hidden>
       <Path d={BRAND_MARK.pin} fill={colors.onNavy} />
       <Path d={BRAND_MARK.dial} fill={colors.star} />
       <Path

@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsSettling } from '../../hooks/useIsSettling.js';
 import { colors, gradients, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Icon, IconTile } from './Icon.js';
 import { Touch } from './Touch.js';
@@ -14,7 +15,7 @@ const LOOKS = {
 };
 const LEFT_TO_RIGHT = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 
-/** `onward` adds an arrow. `share` is the button's part of a row's width. */
+/** `onward` adds an arrow. `share` is the button's part of a row's width. A `deliberate` one cannot be hit by a double tap. */
 export function Button({
   label,
   onPress,
@@ -23,14 +24,16 @@ export function Button({
   onward = false,
   busy = false,
   disabled = false,
+  deliberate = false,
   share,
 }) {
+  const isSettling = useIsSettling(deliberate);
   const { ink, iconInk = ink, fill, border = fill, gradient } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Touch
       label={label}
       onPress={onPress}
-      disabled={disabled || busy}
+      disabled={disabled || busy || isSettling}
       aria-busy={busy}
       style={[
         styles.button,

@@ -21,7 +21,7 @@ export function BackOrConfirm({ action, onBack, backLabel, ...confirm }) {
           onPress={onBack ?? navigation.goBack}
           share={1}
         />
-        <Button busy={action?.busy} share={2} {...confirm} />
+        <Button deliberate busy={action?.busy} share={2} {...confirm} />
       </Row>
     </>
   );

@@ -1,10 +1,12 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RuntimeContext } from '../../context/runtime.js';
 import { i18n } from '../../locales/i18n.js';
 import { colors, space } from '../../styles/theme.js';
 import { Placeholder } from './Placeholder.js';
 
 export class CrashBoundary extends Component {
+  static contextType = RuntimeContext;
   state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
@@ -12,15 +14,22 @@ export class CrashBoundary extends Component {
   }
 
   componentDidCatch(error) {
-    this.props.onCrash(error);
+    this.context.device.crashReports.report(error);
   }
+
+  tryAgain = () => {
+    const { connection, queryClient } = this.context;
+    // What was fetched may be the cause, so it goes if it can be fetched again.
+    if (connection.get().online) queryClient.removeQueries({ type: 'inactive' });
+    this.setState({ hasCrashed: false });
+  };
 
   render() {
     if (!this.state.hasCrashed) return this.props.children;
     const tryAgain = {
       label: i18n.t('common.tryAgain'),
       icon: 'refresh',
-      onPress: () => this.setState({ hasCrashed: false }),
+      onPress: this.tryAgain,
     };
     return (
       <View style={styles.page}>

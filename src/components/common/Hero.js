@@ -5,6 +5,7 @@ import { Icon } from './Icon.js';
 import { Column, Row } from './layout.js';
 import { Caption, Txt } from './Txt.js';
 
+const LONG_AMOUNT = 9;
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 export function Hero({ style, children }) {
@@ -18,9 +19,10 @@ export function Hero({ style, children }) {
 
 export function HeroAmount({ label, amount, size = 'figure' }) {
   return (
-    <Column>
+    <Column style={styles.amount}>
+      {' '}
       <Caption color={colors.onNavySoft}>{label}</Caption>
-      <Txt size={size} bold color={colors.onNavy}>
+      <Txt size={amount.length > LONG_AMOUNT ? 'figure' : size} bold color={colors.onNavy}>
         {amount}
       </Txt>
     </Column>
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.glassFaint,
   },
+  amount: { flexShrink: 1 },
   strip: {
     flexDirection: 'row',
     alignSelf: 'stretch',

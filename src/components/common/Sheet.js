@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSettling } from '../../hooks/useIsSettling.js';
 import { colors, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Body, Footer } from './Page.js';
 import { Txt } from './Txt.js';
@@ -32,6 +33,7 @@ export function Sheet({ title, label = title, footer, onClose, view, children })
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
+  const isSettling = useIsSettling();
   const [room, setRoom] = useState(0);
   const leave = onClose ?? (() => navigation.isFocused() && navigation.goBack());
 
@@ -50,6 +52,7 @@ export function Sheet({ title, label = title, footer, onClose, view, children })
         <Pressable
           role="button"
           aria-label={t('common.close')}
+          disabled={isSettling}
           onPress={() => sheet.current?.close()}
           style={styles.room}
         />
@@ -60,6 +63,7 @@ export function Sheet({ title, label = title, footer, onClose, view, children })
             enablePanDownToClose
             enableContentPanningGesture={false}
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             animationConfigs={SLIDE}
             handleComponent={Handle}
             backgroundComponent={Ground}

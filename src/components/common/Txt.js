@@ -15,7 +15,8 @@ export function Txt({
 }) {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      // The largest figures are already three times the body's size, and must fit the narrowest phone.
+      maxFontSizeMultiplier={size === 'display' ? 1.15 : 1.6}
       {...props}
       style={[
         sizes[size],

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   reached: { backgroundColor: colors.navy },
   current: { width: 22 },
   position: { minWidth: TOUCH_SIZE, textAlign: 'right' },
-  step: { gap: space.md },
+  step: { flexGrow: 1, gap: space.md },
 });

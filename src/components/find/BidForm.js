@@ -6,7 +6,7 @@ import { readRupees } from '../../../rules/typedInput.js';
 import { useBadge } from '../../hooks/useBadges.js';
 import { useToday } from '../../hooks/useNow.js';
 import { colors } from '../../styles/theme.js';
-import { dayTimeText } from '../../utils/dates.js';
+import { whenText } from '../../utils/dates.js';
 import { firstName, hoursText, levelName, rateText, skillName } from '../../utils/figures.js';
 import { Medal } from '../badges/Medal.js';
 import { Card } from '../common/Card.js';
@@ -22,7 +22,7 @@ import { JobHeading } from '../jobs/JobCard.js';
 
 export function WaitNotice({ job, title }) {
   const { t } = useTranslation();
-  const when = dayTimeText(biddingClosesAt(job), useToday());
+  const when = whenText(biddingClosesAt(job), useToday());
   return (
     <Notice
       icon={title && 'hourglass'}

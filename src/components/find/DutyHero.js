@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatPaise } from '../../../rules/rupees.js';
 import { useMe, useOnlineSwitch } from '../../hooks/useMe.js';
-import { useTotals } from '../../hooks/useMoney.js';
+import { useTodaysEarnings } from '../../hooks/useMoney.js';
 import { useNotificationPermission } from '../../hooks/usePermissions.js';
 import { colors, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Hero, HeroAmount } from '../common/Hero.js';
@@ -21,7 +21,7 @@ export const DutyHero = memo(function DutyHero() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
-  const totals = useTotals().data;
+  const earned = useTodaysEarnings();
   const alerts = useNotificationPermission();
   const duty = useOnlineSwitch({
     onDone: ({ online }) => online && alerts.status === 'undetermined' && alerts.ask(),
@@ -33,7 +33,7 @@ export const DutyHero = memo(function DutyHero() {
     <>
       <Hero style={styles.hero}>
         <Row spread wrap>
-          <HeroAmount label={t('home.today')} amount={totals ? formatPaise(totals.today) : '₹ –'} />
+          <HeroAmount label={t('home.today')} amount={earned === undefined ? '₹ –' : formatPaise(earned)} />
           <Touch
             role="switch"
             label={t('home.online')}

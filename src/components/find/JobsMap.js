@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/runtime.js';
-import { useMe } from '../../hooks/useMe.js';
+import { placeOf, useMe } from '../../hooks/useMe.js';
 import { space } from '../../styles/theme.js';
 import { kmText, rateText, skillName } from '../../utils/figures.js';
 import { Card } from '../common/Card.js';
@@ -19,7 +19,7 @@ export function JobsMap({ source, jobs }) {
   const me = useMe();
   const [chosenId, setChosenId] = useState(null);
   const chosen = jobs.find(({ id }) => id === chosenId) ?? jobs[0];
-  const here = { lat: me.currentLat, lng: me.currentLng };
+  const here = placeOf(me);
 
   useEffect(() => {
     if (jobs.length < MOST_PINS && !source.error) source.loadMore();

@@ -23,6 +23,7 @@ export function NoJobs({ overview, onClearFilters }) {
       />
     );
   }
+  const hasOpenings = overview?.openings.length > 0;
   const changeArea = {
     label: t('area.change'),
     look: 'plain',
@@ -33,7 +34,8 @@ export function NoJobs({ overview, onClearFilters }) {
       icon={icon}
       title={t('home.empty')}
       text={t('home.emptyTip')}
-      action={!overview?.openings.length && changeArea}
+      compact={hasOpenings}
+      action={!hasOpenings && changeArea}
     />
   );
 }

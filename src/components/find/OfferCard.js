@@ -10,7 +10,7 @@ import { describeRemarks } from './remarks.js';
 const REASONS_ON_A_CARD = 2;
 
 /** An open job. A suggested one leads with why; any other with when. Both carry every warning. */
-export const OfferCard = memo(function OfferCard({ job, isSuggested = false, width }) {
+export const OfferCard = memo(function OfferCard({ job, isSuggested = false, disabled = false, width }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const when = dayTimeText(job.startAt, useToday());
@@ -33,7 +33,7 @@ export const OfferCard = memo(function OfferCard({ job, isSuggested = false, wid
       detail={job.isGone ? t('home.noLongerOpen') : detail}
       pills={[...(isSuggested ? why : schedule), ...describeRemarks(job.warnings, 'short'), ownBid]}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-      disabled={job.isGone}
+      disabled={disabled || job.isGone}
       style={{ width, opacity: job.isGone ? 0.55 : 1 }}
     />
   );

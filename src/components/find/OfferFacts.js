@@ -21,6 +21,7 @@ import { PointRow } from '../common/rows.js';
 import { Caption, Txt } from '../common/Txt.js';
 import { describeRemarks } from './remarks.js';
 
+const REASONS_SHOWN = 3;
 const PIN_AREA_KM = 0.2;
 
 function ReadAloud({ job }) {
@@ -86,7 +87,7 @@ export function WhyThisJob({ job }) {
   return (
     <Card title={t('offer.why')}>
       <Column gap={4}>
-        {describeRemarks(job.reasons, 'long').map(({ label }) => (
+        {describeRemarks(job.reasons.slice(0, REASONS_SHOWN), 'long').map(({ label }) => (
           <PointRow key={label} text={label} />
         ))}
         {describeRemarks(job.warnings, 'long').map(({ label, tone }) => (

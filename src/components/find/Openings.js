@@ -26,10 +26,10 @@ const KINDS = {
   },
 };
 
-function Opening({ opening }) {
+function Opening({ opening, onApplied }) {
   const { t } = useTranslation();
   const profile = profileOf(useMe());
-  const save = useProfileSave();
+  const save = useProfileSave({ onDone: onApplied });
   const { kind, jobs, lowestRate, highestRate, slot } = opening;
   const facts = {
     count: jobs,
@@ -57,6 +57,8 @@ function Opening({ opening }) {
 }
 
 /** Changes that would bring more jobs, each with its real count and applied in one tap. */
-export function Openings({ openings = [] }) {
-  return openings.map((opening) => <Opening key={JSON.stringify(opening)} opening={opening} />);
+export function Openings({ openings = [], onApplied }) {
+  return openings.map((opening) => (
+    <Opening key={JSON.stringify(opening)} opening={opening} onApplied={onApplied} />
+  ));
 }

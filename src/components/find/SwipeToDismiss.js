@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,6 +15,7 @@ export const SwipeToDismiss = memo(function SwipeToDismiss({ job, isSuggested })
   const { t } = useTranslation();
   const dismiss = useDismissal();
   const row = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const behind = () => (
     <Column center aria-hidden style={styles.behind}>
       <Icon name="eye-off-outline" size={24} color={colors.textSoft} />
@@ -29,10 +30,12 @@ export const SwipeToDismiss = memo(function SwipeToDismiss({ job, isSuggested })
       ref={row}
       enabled={!job.isGone}
       renderRightActions={behind}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => dismiss(job.id).then((isHidden) => isHidden || row.current?.close())}
       containerStyle={styles.row}
     >
-      <OfferCard job={job} isSuggested={isSuggested} />
+      <OfferCard job={job} isSuggested={isSuggested} disabled={isSwiping} />
     </Swipeable>
   );
 });

@@ -53,7 +53,7 @@ export function CoverBars({ photo, bars, onChange }) {
       <Image
         source={{ uri: photo.uri }}
         cachePolicy="none"
-        alt={t('kyc.cardPhoto')}
+        accessibilityLabel={t('kyc.cardPhoto')}
         style={[StyleSheet.absoluteFill, styles.photo]}
       />
       {bars.map((bar, index) => (

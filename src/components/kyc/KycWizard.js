@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { readIdLast4 } from '../../../rules/identity.js';
 import { useDevice } from '../../context/runtime.js';
 import { useFormDraft } from '../../hooks/useDraft.js';
-import { useKycSubmission } from '../../hooks/useMe.js';
+import { useKycSubmission, useMe } from '../../hooks/useMe.js';
 import { useSteps } from '../../hooks/useSteps.js';
 import { refusalText } from '../../utils/failure.js';
 import { Button } from '../common/Button.js';
@@ -41,6 +41,9 @@ export function KycWizard({ onLeave }) {
     },
   });
 
+  // A second KYC keeps the payout account of the first.
+  const needsAccount = !useMe().payoutAccount;
+  const steps = needsAccount ? STEPS.length : STEPS.length - 1;
   const [name, Step] = STEPS[step];
   const { problem: idProblem } = readIdLast4(form.idType, form.idLast4);
   const problems = {
@@ -50,10 +53,16 @@ export function KycWizard({ onLeave }) {
     payout: accountProblems(account),
   }[name];
   const send = () =>
-    submission.run({ ...form, front: card.photo, cover: card.cover, selfie, ...accountToSend(account) });
+    submission.run({
+      ...form,
+      front: card.photo,
+      cover: card.cover,
+      selfie,
+      ...(needsAccount && accountToSend(account)),
+    });
   const { next, isLast, shownProblems } = useSteps({
     step,
-    steps: STEPS.length,
+    steps,
     onStep: setStep,
     problems,
     onFinish: send,
@@ -64,7 +73,7 @@ export function KycWizard({ onLeave }) {
   return (
     <Wizard
       step={step}
-      steps={STEPS.length}
+      steps={steps}
       onBack={back}
       title={t(`kyc.step.${name}.title`)}
       hint={t(`kyc.step.${name}.hint`)}

@@ -82,7 +82,7 @@ export function SelfieStep({ selfie, setSelfie }) {
         <Image
           source={{ uri: selfie.uri }}
           cachePolicy="none"
-          alt={t('kyc.selfiePhoto')}
+          accessibilityLabel={t('kyc.selfiePhoto')}
           style={StyleSheet.absoluteFill}
         />
       </View>

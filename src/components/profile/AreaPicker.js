@@ -26,10 +26,10 @@ export function AreaPicker({ point, around, radiusKm, onPoint, onRadius }) {
 
   return (
     <>
-      <Column gap={4}>
+      <Column gap={4} style={styles.grows}>
         <View style={styles.frame}>
           <Map
-            style={styles.map}
+            style={StyleSheet.absoluteFill}
             label={t('area.mapLabel')}
             view={{ points: [centre], minSpanKm: radiusKm * 2.2 }}
             pins={point ? [{ ...point, id: 'place', label: t('area.pin') }] : []}
@@ -58,6 +58,13 @@ export function AreaPicker({ point, around, radiusKm, onPoint, onRadius }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' },
-  map: { height: 220 },
+  grows: { flexGrow: 1 },
+  frame: {
+    flexGrow: 1,
+    minHeight: 220,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
 });

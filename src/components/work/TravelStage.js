@@ -7,7 +7,7 @@ import { useMe, usePreferenceChange } from '../../hooks/useMe.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useBackgroundPermission, useLocationPermission } from '../../hooks/usePermissions.js';
 import { colors } from '../../styles/theme.js';
-import { dayTimeText } from '../../utils/dates.js';
+import { whenText } from '../../utils/dates.js';
 import { firstName } from '../../utils/figures.js';
 import { Button, LinkButton } from '../common/Button.js';
 import { ChipChoice } from '../common/Chip.js';
@@ -60,9 +60,7 @@ function SetOut({ job, isBlocked }) {
   const otherJobId = setOut.error?.params?.jobId;
   return (
     <>
-      {isEarly && (
-        <Caption center>{t('trip.opensAt', { when: dayTimeText(setOutOpensAt(job), now) })}</Caption>
-      )}
+      {isEarly && <Caption center>{t('trip.opensAt', { when: whenText(setOutOpensAt(job), now) })}</Caption>}
       {!isBlocked && (
         <FailureNotice
           of={setOut}
@@ -124,8 +122,8 @@ export function TravelStage({ job }) {
     <>
       <Body>
         <TripMap job={job} />
-        <CustomerCard job={job} />
         <TravelModes />
+        <CustomerCard job={job} />
         <JobSummary job={job} />
         <CancelLink job={job} />
       </Body>

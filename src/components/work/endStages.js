@@ -5,7 +5,7 @@ import { minutesWorked } from '../../../rules/pay.js';
 import { RELIABILITY } from '../../../rules/reliability.js';
 import { useToday } from '../../hooks/useNow.js';
 import { billSoFar } from '../../utils/billText.js';
-import { dayTimeText } from '../../utils/dates.js';
+import { whenText } from '../../utils/dates.js';
 import { firstName } from '../../utils/figures.js';
 import { Button, LinkButton } from '../common/Button.js';
 import { Card } from '../common/Card.js';
@@ -29,7 +29,7 @@ function FindMoreJobs() {
 
 export function WaitingStage({ job }) {
   const { t } = useTranslation();
-  const when = dayTimeText(selfConfirmsAt(job), useToday());
+  const when = whenText(selfConfirmsAt(job), useToday());
   return (
     <>
       <Body>

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { bookedEnd } from '../../../rules/pay.js';
 import { useWithdrawal } from '../../hooks/useMatching.js';
 import { useToday } from '../../hooks/useNow.js';
-import { colors } from '../../styles/theme.js';
+import { colors, radii } from '../../styles/theme.js';
 import { dayTimeText, timeSpanText, timeText } from '../../utils/dates.js';
 import { LinkButton } from '../common/Button.js';
 import { FailureNotice } from '../common/Notice.js';
 import { JobCard } from '../jobs/JobCard.js';
 import { STAGE_LOOKS, stageOf } from './jobStage.js';
 
-export const WonJobCard = memo(function WonJobCard({ job, leaveBy }) {
+export const WonJobCard = memo(function WonJobCard({ job, leaveBy, km }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stage = stageOf(job);
@@ -34,6 +35,7 @@ export const WonJobCard = memo(function WonJobCard({ job, leaveBy }) {
   return (
     <JobCard
       job={job}
+      km={km}
       rate={job.rate}
       total={job.endedAt ? job.amount : undefined}
       pills={pills}
@@ -76,14 +78,17 @@ export const BidCard = memo(function BidCard({ bid }) {
     { icon: 'time-outline', label: dayTimeText(bid.job.startAt, useToday()) },
   ];
   return (
-    <>
+    <View style={styles.bid}>
+      {' '}
       <JobCard
         job={bid.job}
         rate={bid.rate}
         pills={pills}
         onPress={() => navigation.navigate(opens, { jobId: bid.jobId })}
       />
-      {bid.status === 'pending' && <Withdraw bid={bid} />}
-    </>
+      {bid.status === 'pending' && <Withdraw bid={bid} />}{' '}
+    </View>
   );
 });
+
+const styles = StyleSheet.create({ bid: { borderRadius: radii.card, backgroundColor: colors.quiet } });

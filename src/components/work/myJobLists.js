@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { roundedKm } from '../../../rules/geo.js';
 import { DAY_MS, toMs } from '../../../rules/indianTime.js';
 import { payInPaise } from '../../../rules/pay.js';
 import { formatPaise } from '../../../rules/rupees.js';
 import { useMyJobs } from '../../hooks/useJobs.js';
 import { useBids } from '../../hooks/useMatching.js';
+import { placeOf, useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useLeaveTimes } from '../../hooks/useTrip.js';
 import { dayText, startsDay } from '../../utils/dates.js';
@@ -64,6 +66,7 @@ export function WonJobList({ tab }) {
   const today = useToday();
   const isUpcoming = tab === 'upcoming';
   const leaveTimes = useLeaveTimes(isUpcoming ? source.rows : NO_JOBS);
+  const here = placeOf(useMe());
   const dayOf = (job) => job.endedAt ?? job.startAt;
   return (
     <PagedList
@@ -73,7 +76,11 @@ export function WonJobList({ tab }) {
       renderItem={({ item, index }) => (
         <Motion order={index}>
           {startsDay(source.rows, index, dayOf) && <DayHeading text={dayText(dayOf(item), today)} />}
-          <WonJobCard job={item} leaveBy={leaveTimes[index]} />
+          <WonJobCard
+            job={item}
+            leaveBy={leaveTimes[index]}
+            km={isUpcoming ? roundedKm(here, item) : undefined}
+          />
         </Motion>
       )}
     />

@@ -9,7 +9,7 @@ export default {
     emptyText: 'News of jobs, bids and money comes here.',
   },
   alerts: {
-    job_new: { title: 'New job: {{skill}}, {{rate, rupees}}/hr', body: '{{approxArea}} · {{when}}' },
+    job_new: { title: 'New job: {{skill}}', body: '{{rate, rupees}}/hr · {{approxArea}} · {{when}}' },
     burst: { title: '{{count}} new jobs near you', body: 'Tap to see them.' },
     off_duty: {
       title: 'You are now off duty',

@@ -1,9 +1,9 @@
 export default {
   signIn: {
     tagline: 'Work nearby, paid by the hour',
-    verifiedCustomers: 'Verified customers',
-    noFees: 'No fees, ever',
-    instantPayout: 'Instant payout',
+    verifiedCustomers: 'Verified\ncustomers',
+    noFees: 'No fees,\never',
+    instantPayout: 'Instant\npayout',
     mobile: 'Mobile number',
     getCode: 'Get code',
     usePasskey: 'Use a passkey',

@@ -22,7 +22,7 @@ export default {
     span: { week: 'Week', month: 'Month' },
     earlier: 'Earlier',
     later: 'More recent',
-    worked: '{{hours}} · average {{rate}}',
+    worked: '{{hours}} worked\nAverage {{rate}}',
     noWork: 'No jobs in this time',
     payments: 'Payments',
     empty: 'No payments yet',

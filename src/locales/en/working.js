@@ -35,7 +35,7 @@ export default {
     mode: { walk: 'On foot', cycle: 'Cycle', scooter: 'Scooter' },
     leaveBy: 'Leave by {{time}}',
     estimate: 'We could not get a route. The straight line and the time are an estimate.',
-    opensAt: 'You can set out from: {{when}}',
+    opensAt: 'You can set out from {{when}}.',
     setOut: "I'm on my way",
     arrived: 'Arrived',
     customerCanConfirm:
@@ -92,7 +92,7 @@ export default {
       'Location sharing has stopped, but the clock still runs. Try Finish again, or ask {{name}} to confirm from their app.',
     stillWorking: 'I am still working',
     waiting: 'Waiting for {{name}} to confirm',
-    waitingText: 'You can leave now. With no answer, it confirms by itself: {{when}}.',
+    waitingText: 'You can leave now. With no answer, it confirms by itself at {{when}}.',
   },
   rating: {
     title: 'Job done',

@@ -9,7 +9,7 @@ export default {
     emptyText: 'काम, बोली और पैसे की खबरें यहाँ आएँगी।',
   },
   alerts: {
-    job_new: { title: 'नया काम: {{skill}}, {{rate, rupees}}/घंटा', body: '{{approxArea}} · {{when}}' },
+    job_new: { title: 'नया काम: {{skill}}', body: '{{rate, rupees}}/घंटा · {{approxArea}} · {{when}}' },
     burst: { title: 'आपके पास {{count}} नए काम', body: 'देखने के लिए छुएँ।' },
     off_duty: { title: 'आपकी ड्यूटी बंद हो गई', body: '12 घंटे से आपका फ़ोन नहीं जुड़ा। काम के लिए ऑनलाइन हो जाएँ।' },
     bid_lost: {

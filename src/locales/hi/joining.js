@@ -1,9 +1,9 @@
 export default {
   signIn: {
     tagline: 'पास में काम, हर घंटे का दाम',
-    verifiedCustomers: 'जाँचे हुए ग्राहक',
-    noFees: 'कोई फ़ीस नहीं',
-    instantPayout: 'पैसा तुरंत खाते में',
+    verifiedCustomers: 'जाँचे हुए\nग्राहक',
+    noFees: 'कोई फ़ीस\nनहीं',
+    instantPayout: 'पैसा तुरंत\nखाते में',
     mobile: 'मोबाइल नंबर',
     getCode: 'कोड पाएँ',
     usePasskey: 'पासकी से खोलें',

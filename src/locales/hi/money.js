@@ -22,7 +22,7 @@ export default {
     span: { week: 'हफ़्ता', month: 'महीना' },
     earlier: 'पिछला',
     later: 'अगला',
-    worked: '{{hours}} · औसत {{rate}}',
+    worked: '{{hours}} काम\nऔसत {{rate}}',
     noWork: 'इस दौरान कोई काम नहीं',
     payments: 'पेमेंट',
     empty: 'अभी कोई पेमेंट नहीं',

@@ -33,6 +33,7 @@ export default {
 
     kyc_required: 'पहले आपकी पहचान की जाँच (KYC) पूरी होनी चाहिए।',
     kyc_already_sent: 'आपका KYC पहले ही जमा हो चुका है।',
+    account_change_needs_code: 'खाता बदलना है, तो प्रोफ़ाइल में “पैसे का खाता” खोलें।',
     cover_missing: 'भेजने से पहले कार्ड का नंबर ढकें।',
     aadhaar_last4_invalid: 'आधार के आखिरी 4 अंक लिखें।',
     pan_last4_invalid: 'पैन के आखिर में 3 अंक और एक अक्षर होता है, जैसे 234F।',

@@ -4,7 +4,7 @@ import { ChipChoice } from '../../components/common/Chip.js';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
 import { FailureNotice, Notice } from '../../components/common/Notice.js';
 import { AreaPicker } from '../../components/profile/AreaPicker.js';
-import { useLocationChange, useMe } from '../../hooks/useMe.js';
+import { placeOf, useLocationChange, useMe } from '../../hooks/useMe.js';
 import { useLocating } from '../../hooks/usePermissions.js';
 
 const SOURCE_ICONS = { gps: 'locate', home: 'home', pin: 'location' };
@@ -12,7 +12,7 @@ const SOURCE_ICONS = { gps: 'locate', home: 'home', pin: 'location' };
 export function ChangeArea({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
-  const [place, setPlace] = useState({ lat: me.currentLat, lng: me.currentLng, source: me.locationSource });
+  const [place, setPlace] = useState({ ...placeOf(me), source: me.locationSource });
   const [radiusKm, setRadiusKm] = useState(me.radiusKm);
   const locating = useLocating((point) => setPlace({ ...point, source: 'gps' }));
   const save = useLocationChange({ onDone: () => navigation.goBack() });

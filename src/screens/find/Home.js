@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '../../components/common/Card.js';
@@ -28,11 +28,10 @@ export function Home({ navigation, route }) {
   const { skillId, day } = route.params ?? {};
   const [showsMap, setShowsMap] = useState(false);
   const [showsDays, setShowsDays] = useState(false);
-  const list = useRef(null);
 
   const overview = useJobOverview();
   const source = useMatchedJobs({ sort: 'nearest', skillId, day });
-  const { isHeld, handlers, letGo } = useListHold();
+  const { isHeld, handlers, letGo, showTop } = useListHold();
   const { jobs, waiting } = useSteadyJobs(source.rows, { isHeld, listKey: `${skillId} ${day}` });
   const filtering = { filters: { skillId, day }, counts: overview?.counts, onChange: navigation.setParams };
   const isFiltered = Boolean(skillId || day);
@@ -91,13 +90,12 @@ export function Home({ navigation, route }) {
     <Page isTab title={t('common.appName')} source={source}>
       <View style={styles.fill}>
         <PagedList
-          ref={list}
           source={source}
           rows={jobs}
           renderItem={renderOffer}
           header={header}
           empty={<NoJobs overview={overview} onClearFilters={isFiltered && clearFilters} />}
-          footer={<Openings openings={overview?.openings} />}
+          footer={<Openings openings={overview?.openings} onApplied={showTop} />}
           {...handlers}
         />
         {waiting > 0 && (
@@ -107,7 +105,7 @@ export function Home({ navigation, route }) {
               selected
               icon={{ name: 'arrow-up' }}
               label={t('home.newJobs', { count: waiting })}
-              onPress={() => list.current.scrollToOffset({ offset: 0 })}
+              onPress={showTop}
             />
           </View>
         )}

@@ -31,6 +31,7 @@ function OfferActions({ job, bidding, onBid }) {
         <FailureNotice of={withdrawal} />
         <Button
           look="plain"
+          deliberate
           label={t('bid.withdraw')}
           busy={withdrawal.busy}
           onPress={() => withdrawal.run(job.myBid.id)}

@@ -15,7 +15,7 @@ export function Suggestions({ navigation }) {
   const { t } = useTranslation();
   const overview = useJobOverview();
   const source = useMatchedJobs({ sort: 'best' });
-  const { isHeld, handlers } = useListHold();
+  const { isHeld, handlers, showTop } = useListHold();
   const { jobs } = useSteadyJobs(source.rows, { isHeld });
   const explain = {
     label: t('explainers.suggestions.title'),
@@ -30,7 +30,7 @@ export function Suggestions({ navigation }) {
         renderItem={renderOffer}
         header={<Notice tone="link" icon="sparkles" text={t('home.bestFirst')} action={explain} />}
         empty={<NoJobs overview={overview} />}
-        footer={<Openings openings={overview?.openings} />}
+        footer={<Openings openings={overview?.openings} onApplied={showTop} />}
         {...handlers}
       />
     </Page>

@@ -28,11 +28,15 @@ const InboxRow = memo(function InboxRow({ notification, today, onOpen }) {
       <Row top gap={space.md}>
         <IconTile name={icon} tone={tone} round />
         <Column grow>
-          <Txt bold>{title}</Txt>
+          <Row top>
+            <Txt bold grow>
+              {title}
+            </Txt>
+            <Caption style={styles.time}>{timeText(notification.createdAt)}</Caption>
+          </Row>
           <Txt size="small" color={colors.textSoft} numberOfLines={3}>
             {body}
           </Txt>
-          <Caption>{timeText(notification.createdAt)}</Caption>
         </Column>
         {!notification.read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
       </Row>
@@ -89,5 +93,14 @@ export function Inbox() {
 
 const styles = StyleSheet.create({
   unread: { borderColor: colors.navySoft },
-  dot: { width: 10, height: 10, marginTop: 7, borderRadius: radii.round, backgroundColor: colors.link },
+  time: { marginTop: 2 },
+  dot: {
+    position: 'absolute',
+    width: 13,
+    height: 13,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radii.round,
+    backgroundColor: colors.link,
+  },
 });

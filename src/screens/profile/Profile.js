@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BadgeGrid } from '../../components/badges/BadgeGrid.js';
 import { Avatar } from '../../components/common/Avatar.js';
-import { IconButton } from '../../components/common/Button.js';
+
 import { RowsCard, SectionTitle } from '../../components/common/Card.js';
 import { FigureStrip, Hero } from '../../components/common/Hero.js';
+import { IconTile } from '../../components/common/Icon.js';
 import { Column, Row } from '../../components/common/layout.js';
 import { Unloaded } from '../../components/common/Loaded.js';
 import { Body, Page } from '../../components/common/Page.js';
 import { Pill } from '../../components/common/Pill.js';
 import { MenuRow } from '../../components/common/rows.js';
+import { Touch } from '../../components/common/Touch.js';
 import { Txt } from '../../components/common/Txt.js';
 import { KYC_LOOKS, KycNotice } from '../../components/kyc/KycNotice.js';
 import { useBadges } from '../../hooks/useBadges.js';
@@ -16,21 +19,27 @@ import { useMe } from '../../hooks/useMe.js';
 import { colors, space } from '../../styles/theme.js';
 import { accountText, ratingText } from '../../utils/figures.js';
 
+const LONG_NAME = 16;
+
 function ProfileHero({ me, onEdit }) {
   const { t } = useTranslation();
   return (
     <Hero>
       <Row gap={space.md}>
-        <Avatar name={me.name} photoUrl={me.photoUrl} size={64} />
+        <Touch label={t('profile.editAbout')} onPress={onEdit}>
+          <Avatar name={me.name} photoUrl={me.photoUrl} size={64} />
+          <View style={styles.pencil}>
+            <IconTile name="pencil" tone="link" size={26} round />
+          </View>
+        </Touch>
         <Column grow gap={2}>
-          <Txt size={me.name.length > 14 ? 'title' : 'headline'} bold color={colors.onNavy}>
+          <Txt size={me.name.length > LONG_NAME ? 'heading' : 'headline'} bold color={colors.onNavy}>
             {me.name}
           </Txt>
           <Row>
             <Pill {...KYC_LOOKS[me.kycStatus]} label={t(`kyc.status.${me.kycStatus}.pill`)} />
           </Row>
         </Column>
-        <IconButton name="pencil" tone="glass" label={t('profile.editAbout')} onPress={onEdit} />
       </Row>
       <FigureStrip
         figures={[
@@ -110,3 +119,5 @@ export function Profile({ navigation }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ pencil: { position: 'absolute', right: -4, bottom: -2 } });

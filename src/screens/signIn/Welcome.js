@@ -25,7 +25,7 @@ function Greeting() {
     <Hero style={[styles.hero, { paddingTop: insets.top + space.gutter }]}>
       {useIsFocused() && <StatusBar style="light" />}
       <Column center style={styles.brand}>
-        <BrandMark size={72} />
+        <BrandMark />
         <Txt size="figure" bold role="heading" aria-level={1} color={colors.onNavy} style={styles.name}>
           {t('common.appName')}
         </Txt>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,
+    maxHeight: 480,
     borderRadius: 0,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
