@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/chromium.js';
 
@@ -7,7 +8,8 @@ export default defineConfig({
   globalSetup: './test/browser/serveApp.js',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  // Each has its own server, and a stock PostgreSQL takes 100 connections.
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

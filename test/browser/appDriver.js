@@ -55,8 +55,16 @@ export function driveApp(page, world) {
     async taps(...names) {
       for (const name of names) await app.tap(name);
     },
-    async closeSheet() {
-      await app.control(app.t('common.close')).click({ position: { x: 20, y: 10 } });
+    /** Scrolls a long list down until it has drawn this control. */
+    async scrollTo(name) {
+      await screen.hover();
+      await expect(async () => {
+        if ((await app.control(name).count()) === 0) await page.mouse.wheel(0, 600);
+        expect(await app.control(name).count()).toBeGreaterThan(0);
+      }).toPass({ intervals: [100] });
+    },
+    async closeSheet(name = app.t('common.close')) {
+      await app.control(name).click({ position: { x: 20, y: 10 } });
       await expect(screen.getByRole('dialog')).toHaveCount(0);
     },
     /** Closes the app's own banner, if one is showing. */

@@ -16,7 +16,7 @@ export default async function serveApp() {
     });
   }
   const files = Fastify({ forceCloseConnections: true }).register(serveStatic, { root });
-  await files.listen({ host: '127.0.0.1' });
+  await files.listen({ host: '127.0.0.1', port: 0 });
   // WebAuthn takes a name, not an address.
   process.env.APP_URL = `http://localhost:${files.server.address().port}`;
   return () => files.close();

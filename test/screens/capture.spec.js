@@ -11,7 +11,10 @@ for (const { language, viewport } of PHONES) {
         async function look(name) {
           await whenStill(app.page);
           const file = `${scene}-${String(++count).padStart(2, '0')}-${name}.png`;
-          await app.page.screenshot({ path: `${ROOT}out/screens/${language}/${file}` });
+          await app.page.screenshot({
+            path: `${ROOT}out/screens/${language}/${file}`,
+            style: '.desk { display: none }',
+          });
         }
         await play({ app, world, language, look, t: app.t });
       });

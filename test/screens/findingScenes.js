@@ -1,4 +1,5 @@
-import { containing, sunitaInTown } from './cast.js';
+import { containing, sunitaInTown } from '../browser/cast.js';
+import { suggestedCards } from '../browser/steps.js';
 
 export async function finding({ app, world, language, look, t }) {
   const worker = await sunitaInTown(world);
@@ -42,10 +43,7 @@ export async function nothingNearby({ app, world, language, look, t }) {
   const alert = app.screen.getByRole('alert').getByRole('button').first();
   await alert.waitFor();
   await look('alert');
-  await app.screen
-    .getByRole('region', { name: t('home.suggested') })
-    .getByRole('button')
-    .click();
+  await suggestedCards(app).click();
   await world.asCustomer(job, 'cancel');
   await app.sees(t('offer.seeOthers'));
   await look('job-gone');

@@ -1,4 +1,5 @@
-import { containing } from './cast.js';
+import { containing } from '../browser/cast.js';
+import { giveIdAndPhotos, sendKyc, tellAboutSelf } from '../browser/steps.js';
 
 export async function joining({ app, world, language, look, t }) {
   const phone = world.newPhone();
@@ -13,8 +14,7 @@ export async function joining({ app, world, language, look, t }) {
   await look('code');
   await app.type(t('signIn.codeLabel'), world.codeSentTo(phone));
 
-  for (const [field, text] of Object.entries({ name: 'Asha', day: '14', month: '03', year: '1992' }))
-    await app.type(t(`setup.${field}`), text);
+  await tellAboutSelf(app);
   await app.taps(t('common.photoFrom.gallery'), 'Sample portrait');
   await look('about');
   await onward();
@@ -36,23 +36,11 @@ export async function joining({ app, world, language, look, t }) {
   await app.sees(t('kyc.status.none.title'));
   await look('kyc-start');
   await app.tap(t('kyc.status.none.action'));
-  await app.type(t('kyc.last4.aadhaar'), '4821');
-  await look('kyc-id');
-  await onward();
-  await app.taps(t('common.photoFrom.gallery'), 'Sample Aadhaar card');
-  await app.sees(t('kyc.coverHint'));
-  await look('kyc-card');
-  await onward();
-  await look('kyc-selfie');
-  await app.tap(t('kyc.takeSelfie'));
-  await app.sees(t('kyc.retake'));
-  await onward();
+  await giveIdAndPhotos(app, look);
   await app.tap(t('payoutAccount.method.bank'));
   await look('kyc-payout');
   await app.tap(t('payoutAccount.method.upi'));
-  await app.type('UPI ID', 'asha@okbank');
-  await app.tap(t('kyc.submit'));
-  await app.sees(t('kyc.status.pending.title'));
+  await sendKyc(app);
   await look('kyc-pending');
   await app.tap(t('common.done'));
   await look('passkey-offer');

@@ -1,4 +1,4 @@
-import { containing, sunitaInTown } from './cast.js';
+import { containing, sunitaInTown } from '../browser/cast.js';
 
 export async function profile({ app, world, language, look, t }) {
   const back = () => app.tap(t('common.back'));

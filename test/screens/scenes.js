@@ -23,7 +23,10 @@ export const whenStill = (page) =>
         const observer = new MutationObserver(waitAgain);
         function waitAgain() {
           clearTimeout(timer);
-          timer = setTimeout(() => resolve(observer.disconnect()), quietMs);
+          timer = setTimeout(
+            () => (document.querySelector('[aria-busy=true]') ? waitAgain() : resolve(observer.disconnect())),
+            quietMs,
+          );
         }
         observer.observe(document.body, { subtree: true, childList: true, attributes: true });
         waitAgain();

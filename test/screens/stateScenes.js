@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../../rules/indianTime.js';
-import { containing } from './cast.js';
+import { containing } from '../browser/cast.js';
+import { suggestedCards } from '../browser/steps.js';
 
 export async function states({ app, world, language, look, t }) {
   const worker = await world.worker();
@@ -47,10 +48,7 @@ export async function extremes({ app, world, language, look, t }) {
   await app.open(worker, { language });
   await app.sees(t('home.suggested'));
   await look('home');
-  await app.screen
-    .getByRole('region', { name: t('home.suggested') })
-    .getByRole('button')
-    .click();
+  await suggestedCards(app).click();
   await look('job-detail');
   await app.closeSheet();
   await app.tap(t('tabs.Profile'));

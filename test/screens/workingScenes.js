@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, startOfIndianDay } from '../../rules/indianTime.js';
-import { containing, sunitaInTown } from './cast.js';
+import { containing, sunitaInTown } from '../browser/cast.js';
 import { CUSTOMERS } from '../../dev/town/people.js';
 
 export async function working({ app, world, language, look, t }) {
@@ -14,6 +14,7 @@ export async function working({ app, world, language, look, t }) {
     offeredRate: 220,
   });
   await worker.post('/bids', { jobId: (await worker.get('/jobs/matched?day=later')).jobs[0].id, rate: 160 });
+  await worker.post('/notifications/read', {});
   const back = () => app.tap(t('common.back'));
 
   await app.open(worker, { language, phone: { backgroundPermission: 'undetermined' } });

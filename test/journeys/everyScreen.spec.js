@@ -1,0 +1,69 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '../browser/fixtures.js';
+import { PHONES, SCENES, whenStill } from '../screens/scenes.js';
+
+const [SMALL_PHONE] = PHONES;
+
+/** With all text at 130%, the words that are cut off by the screen or by a box around them. */
+function clippedAtLargeText() {
+  const texts = [...document.querySelectorAll('.handset-app [dir=auto]')].filter(
+    (text) => text.checkVisibility() && !text.closest('[aria-hidden=true]'),
+  );
+  const sizes = texts.map((text) => [
+    getComputedStyle(text).fontSize,
+    getComputedStyle(text).lineHeight,
+    text.style.cssText,
+  ]);
+  texts.forEach((text, index) =>
+    Object.assign(text.style, {
+      fontSize: `calc(${sizes[index][0]} * 1.3)`,
+      lineHeight: `calc(${sizes[index][1]} * 1.3)`,
+    }),
+  );
+
+  function isClipped(text) {
+    const words = document.createRange();
+    words.selectNodeContents(text);
+    const { left, right } =
+      getComputedStyle(text).overflowX === 'visible'
+        ? words.getBoundingClientRect()
+        : text.getBoundingClientRect();
+    for (let box = text.parentElement; box; box = box.parentElement) {
+      const { overflowX } = getComputedStyle(box);
+      if (overflowX === 'auto') return false;
+      const edges = box.getBoundingClientRect();
+      if (overflowX === 'hidden' && (left < edges.left - 1 || right > edges.right + 1)) return true;
+    }
+    return false;
+  }
+  const clipped = texts.filter(isClipped).map((text) => text.textContent);
+  texts.forEach((text, index) => (text.style.cssText = sizes[index][2]));
+  return clipped;
+}
+
+test.use({ viewport: SMALL_PHONE.viewport, reducedMotion: 'reduce' });
+
+for (const [scene, play] of Object.entries(SCENES)) {
+  test(`${scene}: axe finds nothing serious, and nothing clips at 320 px with large text`, async ({
+    app,
+    world,
+  }) => {
+    test.slow();
+    async function look(name) {
+      await whenStill(app.page);
+      const { violations } = await new AxeBuilder({ page: app.page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          name,
+        )
+        .toEqual([]);
+      expect.soft(await app.page.evaluate(clippedAtLargeText), name).toEqual([]);
+    }
+    await play({ app, world, language: SMALL_PHONE.language, look, t: app.t });
+  });
+}

@@ -1,0 +1,93 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { refusal } from '../fakes/fakeServer.js';
+import { openApp, pass } from '../fakes/openApp.js';
+import { matched, ME, OFFER } from '../fakes/records.js';
+
+const JOB_ALERT = { id: 'alert-1', type: 'job_new', targetId: OFFER.id, params: { ...OFFER, rate: 200 } };
+
+async function press(role, name) {
+  fireEvent.press(screen.getAllByRole(role, { name })[0]);
+  await pass(100);
+}
+
+/** Nothing is laid out under Jest, and a sheet waits to be told how much room it has. */
+async function layOutSheet() {
+  fireEvent(screen.getByRole('button', { name: 'Close' }), 'layout', {
+    nativeEvent: { layout: { height: 640 } },
+  });
+  await pass(100);
+  await pass(500);
+}
+
+test("Home shows today's earnings, and why a job is suggested", async () => {
+  await openApp();
+  for (const words of [
+    '₹850',
+    'Suggested for you',
+    '₹20 above your rate',
+    'Today, 2:00 pm',
+    'House cleaning 1',
+  ]) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
+});
+
+test('a job:new event brings the job into the list', async () => {
+  const { server, socket } = await openApp({ 'GET /jobs/matched': matched([]) });
+  expect(screen.getByText('No jobs nearby right now')).toBeOnTheScreen();
+  server.replies['GET /jobs/matched'] = matched([OFFER]);
+  socket.emit('job:new', { jobId: OFFER.id });
+  await pass(500);
+  expect(screen.getAllByText('1.2 km · 5th Block')).toHaveLength(2);
+});
+
+test('a pushed alert drops in and opens the job, where an unknown refusal shows its message', async () => {
+  const { pushChannel, server } = await openApp({
+    'POST /bids': refusal(409, 'from_a_later_server', 'Not on a holiday.'),
+  });
+  pushChannel.push(JOB_ALERT);
+  await pass(600);
+  await press('button', /New job: House cleaning/);
+  await layOutSheet();
+  await press('button', 'Accept at ₹200/hr');
+  expect(server.requests.find(({ line }) => line === 'POST /bids').body).toMatchObject({
+    jobId: OFFER.id,
+    rate: 200,
+  });
+  expect(screen.getByText('Not on a holiday.')).toBeOnTheScreen();
+});
+
+test("with the app behind, an alert goes to the phone's shade, unless its kind is off", async () => {
+  const { pushChannel, device } = await openApp({ 'GET /me': { ...ME, mutedKinds: ['bids'] } });
+  AppState.currentState = 'background';
+  pushChannel.push({ ...JOB_ALERT, id: 'alert-2', type: 'bid_expired' });
+  pushChannel.push(JOB_ALERT);
+  await pass(600);
+  expect(device.notifications.show.mock.calls).toMatchObject([
+    [{ title: 'New job: House cleaning', data: { targetId: OFFER.id } }],
+  ]);
+});
+
+test('a failed list is an error with Retry, never an empty list', async () => {
+  const { server } = await openApp({ 'GET /jobs/matched': refusal(500, 'server_error') });
+  expect(screen.queryByText('No jobs nearby right now')).toBeNull();
+  server.replies['GET /jobs/matched'] = matched([OFFER]);
+  await press('button', 'Retry');
+  expect(screen.getByText('Nearest first')).toBeOnTheScreen();
+});
+
+test('an unreachable server is "offline": the list stays, and a tap sends nothing, then or later', async () => {
+  const { server, socket } = await openApp();
+  server.isReachable = false;
+  act(() => void socket.emit('disconnect'));
+  await pass(100);
+  await press('switch', 'Online');
+  expect(screen.getByText(/Try again when the signal is back/)).toBeOnTheScreen();
+  expect(screen.getByText('₹20 above your rate')).toBeOnTheScreen();
+
+  server.isReachable = true;
+  await pass(5000);
+  expect(screen.queryByText(/offline · updated/)).toBeNull();
+  expect(server.requests.map(({ line }) => line)).not.toContain('PUT /me/online');
+});
