@@ -13,11 +13,11 @@ async function press(role, name) {
 
 /** Nothing is laid out under Jest, and a sheet waits to be told how much room it has. */
 async function layOutSheet() {
+  await pass(500);
   fireEvent(screen.getByRole('button', { name: 'Close' }), 'layout', {
     nativeEvent: { layout: { height: 640 } },
   });
   await pass(100);
-  await pass(500);
 }
 
 test("Home shows today's earnings, and why a job is suggested", async () => {
