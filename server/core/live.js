@@ -19,6 +19,23 @@ export const tellWorker = (ctx, workerId, event, payload = {}) =>
 export const tellPartner = (ctx, event, payload) =>
   afterCommit(ctx, () => ctx.io.of(PARTNER_NAMESPACE).emit(event, payload));
 
+const MANY_EVENTS = 'many';
+
+const emitEach = (namespace, event, payloads) =>
+  payloads.forEach((payload) => namespace.local.emit(event, payload));
+
+/** One event for each payload, but only one message between processes. */
+export function tellPartnerEach({ io }, event, payloads) {
+  if (payloads.length === 0) return;
+  io.of(PARTNER_NAMESPACE).serverSideEmit(MANY_EVENTS, event, payloads);
+  emitEach(io.of(PARTNER_NAMESPACE), event, payloads);
+}
+
+export function passOnPartnerEvents(io) {
+  const partners = io.of(PARTNER_NAMESPACE);
+  partners.on(MANY_EVENTS, (event, payloads) => emitEach(partners, event, payloads));
+}
+
 export const closeSockets = (ctx, room) => afterCommit(ctx, () => ctx.io.in(room).disconnectSockets(true));
 
 /** Which of these workers hold a socket on any process. */

@@ -1,17 +1,32 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../rules/indianTime.js';
-import { tellPartner } from '../core/live.js';
-import { found, Refusal } from '../core/refusal.js';
-import { deletePingsBefore, insertPing } from './sql.js';
+import { tellPartnerEach } from '../core/live.js';
+import { Refusal } from '../core/refusal.js';
+import { batched } from './batched.js';
+import { deletePingsBefore, insertPings } from './sql.js';
 
 const KEPT_MS = 30 * DAY_MS;
 // A phone knows our clock only as well as its last reply told it.
 const SKEW_MS = { behind: 15 * SECOND_MS, ahead: 2 * MINUTE_MS };
+const BATCHES = { most: 1000, gatherMs: 10 };
+
+async function storePings(ctx, pings) {
+  const window = { latest: new Date(ctx.clock.now().getTime() + SKEW_MS.ahead), skewMs: SKEW_MS.behind };
+  const { wereActive, fresh } = await insertPings(ctx.db, pings, window);
+  tellPartnerEach(ctx, 'location:ping', fresh);
+  return wereActive;
+}
+
+// With a commit for each ping, a slow moment of the database would leave pings holding every connection.
+const storeOfServer = new WeakMap();
 
 export async function recordPing(ctx, workerId, ping) {
-  const window = { latest: new Date(ctx.clock.now().getTime() + SKEW_MS.ahead), skewMs: SKEW_MS.behind };
-  const { wasActive, isNew } = found(await insertPing(ctx.db, workerId, ping, window));
-  if (!wasActive) throw new Refusal('wrong_step');
-  if (isNew) tellPartner(ctx, 'location:ping', ping);
+  if (!storeOfServer.has(ctx))
+    storeOfServer.set(
+      ctx,
+      batched((pings) => storePings(ctx, pings), BATCHES),
+    );
+  const wasActive = await storeOfServer.get(ctx)({ ...ping, workerId });
+  if (!wasActive) throw new Refusal(wasActive === null ? 'not_found' : 'wrong_step');
 }
 
 export const dropOldPings = ({ db, clock }) => deletePingsBefore(db, new Date(clock.now() - KEPT_MS));

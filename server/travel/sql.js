@@ -1,17 +1,35 @@
 import sql from 'sql-template-tag';
+import { isoTime } from '../core/isoTime.js';
+import { unseenList } from '../core/unseenList.js';
 
-/** Stores a ping once, if the job is this worker's and was active then. Gives nothing for another's job. */
-export const insertPing = (db, workerId, { jobId, lat, lng, at }, { latest, skewMs }) =>
-  db.row(sql`
-    with job as (
-      select id, ${at}::timestamptz between active_from - ${skewMs} * interval '1 ms'
-        and coalesce(actual_end, ended_at, ${latest}) as was_active
-      from jobs where id = ${jobId} and awarded_worker_id = ${workerId}
+/**
+ * Stores each ping once, if its job is that worker's and was active then. `wereActive` has an entry for each
+ * ping, null where the job is another's. `fresh` is those that were not stored before.
+ */
+export function insertPings(db, pings, { latest, skewMs }) {
+  const every = (field, type) =>
+    unseenList(
+      pings.map((ping) => ping[field]),
+      type,
+    );
+  return db.row(sql`
+    with sent as (
+      select ping.*, (
+        select coalesce(at between active_from - ${skewMs} * interval '1 ms'
+          and coalesce(actual_end, ended_at, ${latest}), false)
+        from jobs where id = ping.job_id and awarded_worker_id = ping.worker_id
+      ) as was_active
+      from unnest(${every('workerId', 'uuid')}, ${every('jobId', 'uuid')}, ${every('at', 'timestamptz')},
+        ${every('lat', 'float8')}, ${every('lng', 'float8')}) with ordinality ping (worker_id, job_id, at, lat, lng, place)
     ), stored as (
-      insert into location_pings (job_id, at, lat, lng) select id, ${at}, ${lat}, ${lng} from job where was_active
-      on conflict do nothing returning 1
+      insert into location_pings (job_id, at, lat, lng)
+      select job_id, at, lat, lng from sent where was_active order by at, job_id
+      on conflict do nothing
+      returning json_build_object('jobId', job_id, 'lat', lat, 'lng', lng, 'at', ${isoTime(sql`at`)}) as ping
     )
-    select was_active, exists (select from stored) as is_new from job`);
+    select array(select was_active from sent order by place) as were_active,
+      (select coalesce(json_agg(ping), '[]') from stored) as fresh`);
+}
 
 export const lastPing = (db, jobId) =>
   db.row(sql`select lat, lng, at from location_pings where job_id = ${jobId} order by at desc limit 1`);
