@@ -1,6 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { PAGE_SIZE } from '../core/paging.js';
 import { SWEEP_BATCH } from '../core/sweep.js';
+import { unseenList } from '../core/unseenList.js';
 
 const MOST_UNREAD_COUNTED = 100;
 
@@ -15,7 +16,7 @@ export const insertNotifications = (
     select ${id}, w.id, ${type}, ${targetId}, ${params}, muted,
       case when not muted then ${smsDueAt}::timestamptz end, ${createdAt}, ${expiresAt}
     from workers w, lateral (select w.muted_kinds @> array[${kind}::text] as muted) choice
-    where w.id = any(${workerIds}) and w.purged_at is null`);
+    where w.id = any(${unseenList(workerIds, 'uuid')}) and w.purged_at is null`);
 
 export const findForDelivery = (db, id) =>
   db.row(sql`

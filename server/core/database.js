@@ -10,21 +10,30 @@ const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperC
 const column = (name) => raw(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 
 const statementNames = new Map();
+const rowMakers = new Map();
 
 function prepared({ text, values }) {
   if (!statementNames.has(text)) statementNames.set(text, `kaampaas_${statementNames.size}`);
   return { name: statementNames.get(text), text, values, rowMode: 'array' };
 }
 
+// A wide object that is grown key by key is slow to read and copy ever after. A copy of a whole one is not.
+function rowMaker(fields) {
+  const keys = fields.map((field) => camelCase(field.name));
+  const blank = Object.fromEntries(keys.map((key) => [key, null]));
+  return (values) => {
+    const row = { ...blank };
+    for (let index = 0; index < keys.length; index++) row[keys[index]] = values[index];
+    return row;
+  };
+}
+
 function queriesOn(client) {
   async function rows(statement) {
-    const result = await client.query(prepared(statement));
-    const keys = result.fields.map((field) => camelCase(field.name));
-    return result.rows.map((values) => {
-      const row = {};
-      for (let index = 0; index < keys.length; index++) row[keys[index]] = values[index];
-      return row;
-    });
+    const query = prepared(statement);
+    const result = await client.query(query);
+    if (!rowMakers.has(query.name)) rowMakers.set(query.name, rowMaker(result.fields));
+    return result.rows.map(rowMakers.get(query.name));
   }
   return {
     rows,

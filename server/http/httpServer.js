@@ -62,7 +62,8 @@ export async function createHttpServer({ clock, settings }) {
   app.addHook('onResponse', logReply);
 
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // A page of a list is compressed sooner than a stream for it is set up.
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 65_536 });
   await app.register(rateLimit, { global: false });
   await app.register(multipart, {
     limits: { fileSize: LIMITS.imageBytes, files: 2, fields: 12, fieldSize: 4096 },

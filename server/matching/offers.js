@@ -1,6 +1,6 @@
 import { isBiddingOpen } from '../../rules/bidding.js';
 import { DAY_MS } from '../../rules/indianTime.js';
-import { Refusal } from '../core/refusal.js';
+import { found, Refusal } from '../core/refusal.js';
 import { reviewsOfCustomer } from '../reviews/sql.js';
 import { explainer } from './reasons.js';
 import { findOffer, findSeeker, winningRates } from './sql.js';
@@ -33,5 +33,5 @@ export async function describeOffer(ctx, workerId, job) {
     usualRates(ctx, { skillIds: [job.skillId], lat: job.pinLat, lng: job.pinLng }),
   ]);
   if (seeker.lat === null) throw new Refusal('profile_missing');
-  return { ...explainer(seeker, now)(offer), customerReviews, usualRate };
+  return { ...explainer(seeker, now)(found(offer)), customerReviews, usualRate };
 }

@@ -60,7 +60,7 @@ function reasonsFor(job, seeker, { km, beside, warnings }) {
   ].filter(Boolean);
 }
 
-/** Gives a function that adds distance, travel time, reasons and warnings to an offer, strongest first. */
+/** Gives a function that completes an offer for this worker. Reasons and warnings come strongest first. */
 export function explainer(seeker, now) {
   const ranges = weekRanges(seeker.availability);
   return (job) => {
@@ -69,6 +69,7 @@ export function explainer(seeker, now) {
     const beside = neighbours(job, seeker);
     const warnings = warningsFor(job, seeker, { now, ranges, travelMinutes, beside });
     const reasons = reasonsFor(job, seeker, { km, beside, warnings });
-    return { ...job, distanceKm: km, travelMinutes, reasons, warnings };
+    const myBid = seeker.pendingBids[job.id] ?? null;
+    return Object.assign(job, { status: 'open', myBid, distanceKm: km, travelMinutes, reasons, warnings });
   };
 }

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { unseenList } from './unseenList.js';
+import { unseenList } from '../core/unseenList.js';
 
 // A search is `{ lat, lng, radiusKm, rates, freeMinutes, dismissedIds, startsAfter, startsBefore, busyHours }`,
 // where `rates` maps each skill sought to the worker's own rate. The last two are optional.
@@ -28,7 +28,7 @@ function matches({
     search_windows(${lat}, ${lng}, ${radiusKm}) area,
     ${ownSkills(rates)},
     lateral (
-      select job_id, pin_lat, pin_lng, start_at, start_minute, offered_rate, scored_rating from open_jobs
+      select job_id, x, y, z, pin_lat, pin_lng, start_at, start_minute, offered_rate, customer_rating from open_jobs
       where skill_id = own.skill_id and band = area.band and lng between area.west and area.east
         and ${dotWith({ lat, lng })} >= (select min_dot(${radiusKm}))
         and start_at > ${startsAfter} ${startsBefore ? sql`and start_at < ${startsBefore}` : empty}
@@ -47,7 +47,7 @@ const SORTS = {
   nearest: { kmPerPoint: 1, rank: (km) => km },
   best: {
     kmPerPoint: 2,
-    rank: (km) => sql`${km} * 0.5::float8 + (5 - o.scored_rating)
+    rank: (km) => sql`${km} * 0.5::float8 + (5 - coalesce(o.customer_rating, 4))
       + 5::float8 * greatest(0, own.rate - o.offered_rate) / own.rate`,
   },
 };
@@ -93,9 +93,9 @@ export const countBySkillAndDay = (db, search, dayStarts) =>
 const TALLY = sql`count(*) as jobs, min(o.offered_rate) as lowest_rate, max(o.offered_rate) as highest_rate`;
 
 export const tallyBeyond = (db, search, nearerKm) =>
-  db.row(sql`
-    select ${TALLY} from ${matches(search)}
-    where o.job_id not in (select o.job_id from ${matches({ ...search, radiusKm: nearerKm })})`);
+  db.row(
+    sql`select ${TALLY} from ${matches(search)} where ${dotWith(search)} < (select min_dot(${nearerKm}))`,
+  );
 
 export const tallyBySkill = (db, search) =>
   db.rows(sql`select own.skill_id, ${TALLY} from ${matches(search)} group by 1 order by 1`);

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { isoTime } from '../core/isoTime.js';
-import { unseenList } from './unseenList.js';
+import { unseenList } from '../core/unseenList.js';
 
 /** All that matching needs to know of a worker, in one round trip. */
 export const findSeeker = (db, workerId) =>
@@ -11,6 +11,8 @@ export const findSeeker = (db, workerId) =>
       (select coalesce(json_object_agg(skill_id, json_build_object('completedJobs', completed_jobs,
           'starTotal', star_total, 'ratingCount', rating_count)), '{}')
         from skill_records where worker_id = w.id) as records,
+      (select coalesce(json_object_agg(job_id, json_build_object('id', id, 'rate', rate)), '{}')
+        from bids where worker_id = w.id and status = 'pending') as pending_bids,
       array(select job_id from dismissals where worker_id = w.id) as dismissed_ids
     from workers w, lateral (
       select range_agg(tstzrange(start_at, end_at)) as busy_hours,
@@ -20,26 +22,21 @@ export const findSeeker = (db, workerId) =>
     ) held
     where w.id = ${workerId}`);
 
-/** What a worker may know of a job before its award: the pin stands in for the true point. */
+/** What a worker may know of the open job `o`: the pin stands in for the true point. */
 const offerColumns = (workerId) => sql`
-  j.id, j.customer_id, c.name as customer_name, c.rating as customer_rating, c.rating_count as customer_rating_count,
-  c.verified as customer_verified, j.skill_id, j.description, j.pin_lat as lat, j.pin_lng as lng, j.approx_area,
-  j.start_at, j.hours, j.offered_rate, j.status,
-  (select json_build_object('id', id, 'rate', rate) from bids
-    where worker_id = ${workerId} and job_id = j.id and status = 'pending') as my_bid,
+  o.job_id as id, o.customer_id, o.customer_name, o.customer_rating, o.customer_rating_count, o.customer_verified,
+  o.skill_id, o.description, o.pin_lat as lat, o.pin_lng as lng, o.approx_area, o.start_at, o.hours, o.offered_rate,
   (select count(*) from jobs
-    where awarded_worker_id = ${workerId} and customer_id = j.customer_id and status = 'completed') as jobs_together`;
+    where awarded_worker_id = ${workerId} and customer_id = o.customer_id and status = 'completed') as jobs_together`;
 
 /** `ranking` is a query that gives `job_id, rank, start_at`. */
 export const rankedOffers = (db, workerId, ranking) =>
   db.rows(sql`
-    select ${offerColumns(workerId)}, m.rank
-    from (${ranking}) m join jobs j on j.id = m.job_id join customers c on c.id = j.customer_id
+    select ${offerColumns(workerId)}, m.rank from (${ranking}) m join open_jobs o using (job_id)
     order by m.rank, m.start_at, m.job_id`);
 
 export const findOffer = (db, workerId, jobId) =>
-  db.row(sql`
-    select ${offerColumns(workerId)} from jobs j join customers c on c.id = j.customer_id where j.id = ${jobId}`);
+  db.row(sql`select ${offerColumns(workerId)} from open_jobs o where job_id = ${jobId}`);
 
 export const insertDismissal = (db, workerId, jobId) =>
   db.run(sql`
@@ -63,6 +60,6 @@ export const winningRates = (db, { skillIds, lat, lng, since, fewestJobs }) =>
         select rate from jobs
         where skill_id = skill.id and rate_cell(pin_lat) = rate_cell(${lat}) + north
           and rate_cell(pin_lng) = rate_cell(${lng}) + east and awarded_at > ${since}
-        order by awarded_at desc limit 20
+        order by awarded_at desc limit 10
       ) won
     group by skill.id having count(*) >= ${fewestJobs}`);

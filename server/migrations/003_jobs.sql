@@ -89,7 +89,7 @@ create table reviews (
   created_at timestamptz not null,
   unique (job_id, from_role)
 );
-create index reviews_by_worker on reviews (worker_id, from_role, seq);
+create index reviews_by_worker on reviews (worker_id, from_role, seq) include (skill_id, stars);
 create index reviews_of_customer on reviews (customer_id, seq) where from_role = 'worker';
 
 create table location_pings (

@@ -1,4 +1,4 @@
--- Matching reads two narrow tables through covering indexes. Triggers keep both true, whoever writes.
+-- Matching reads two tables of its own, through covering indexes. Triggers keep both true, whoever writes.
 
 create function km_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) returns float8
 language sql immutable parallel safe
@@ -42,6 +42,7 @@ begin
   end loop;
 end $$;
 
+-- The index holds what a search tests and ranks by. The row holds the rest of the job's card.
 create table open_jobs (
   job_id uuid primary key references jobs on delete cascade,
   skill_id text collate "C" not null,
@@ -56,20 +57,27 @@ create table open_jobs (
   end_at timestamptz not null,
   start_minute int not null,
   offered_rate int not null,
-  scored_rating float8 not null
+  hours float8 not null,
+  description text not null,
+  approx_area text not null,
+  customer_id uuid not null,
+  customer_name text not null,
+  customer_verified boolean not null,
+  customer_rating float8,
+  customer_rating_count int not null
 ) with (
   -- Index-only scans need a fresh visibility map.
   autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005,
   autovacuum_vacuum_cost_delay = 0, vacuum_index_cleanup = on
 );
 create index open_jobs_by_place on open_jobs (skill_id, band, lng)
-  include (x, y, z, start_at, start_minute, offered_rate, pin_lat, pin_lng, end_at, scored_rating, job_id);
+  include (x, y, z, start_at, start_minute, offered_rate, pin_lat, pin_lng, end_at, customer_rating, job_id);
 
 create view open_job_rows as
 select j.id as job_id, j.skill_id, lat_band(j.lat) as band, j.lng,
   unit_x(j.lat, j.lng) as x, unit_y(j.lat, j.lng) as y, unit_z(j.lat) as z,
-  j.pin_lat, j.pin_lng, j.start_at, j.end_at, j.start_minute, j.offered_rate,
-  coalesce(c.rating, 4) as scored_rating
+  j.pin_lat, j.pin_lng, j.start_at, j.end_at, j.start_minute, j.offered_rate, j.hours, j.description, j.approx_area,
+  j.customer_id, c.name, c.verified, c.rating, c.rating_count
 from jobs j join customers c on c.id = j.customer_id
 where j.status = 'open';
 
@@ -88,14 +96,16 @@ create trigger job_opened after insert on jobs
 create trigger open_job_changed after update on jobs
   for each row when (old.status = 'open') execute function sync_open_job();
 
-create function sync_scored_rating() returns trigger language plpgsql as $$
+create function sync_customer() returns trigger language plpgsql as $$
 begin
-  update open_jobs set scored_rating = new.rating
+  update open_jobs
+  set customer_name = new.name, customer_verified = new.verified, customer_rating = new.rating,
+    customer_rating_count = new.rating_count
   where job_id in (select id from jobs where customer_id = new.id and status = 'open');
   return null;
 end $$;
-create trigger customer_rated after update on customers
-  for each row when (old.rating is distinct from new.rating) execute function sync_scored_rating();
+create trigger customer_changed after update on customers
+  for each row when (old is distinct from new) execute function sync_customer();
 
 -- Workers are filed by how far they travel, so that those who stay near are sought only nearby.
 create function reach_classes() returns int[] language sql immutable parallel safe

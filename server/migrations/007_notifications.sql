@@ -1,7 +1,9 @@
 -- One event has one id, shared by all the workers who are told of it.
 create table notifications (
   id uuid not null,
-  worker_id uuid not null references workers on delete cascade,
+  -- No foreign key: its check would lock and rewrite hundreds of workers' rows for each job posted.
+  -- A row is only ever made from a worker's own, and the purge deletes it.
+  worker_id uuid not null,
   seq bigint generated always as identity,
   type text not null,
   target_id uuid,

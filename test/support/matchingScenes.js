@@ -57,6 +57,3 @@ export async function allDelivered(world, sockets) {
     }),
   );
 }
-
-export const payloadsOf = (socket, name) =>
-  socket.heard.filter(({ event }) => event === name).map(({ payload }) => payload);

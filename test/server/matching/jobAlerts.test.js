@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { HOUR_MS } from '../../../rules/indianTime.js';
-import { allDelivered, january, matched, ownPlace, payloadsOf } from '../../support/matchingScenes.js';
-import { startWorld } from '../../support/world.js';
+import { allDelivered, january, matched, ownPlace } from '../../support/matchingScenes.js';
+import { noticesOf, payloadsOf } from '../../support/outcomes.js';
+import { startStillWorld } from '../../support/stillWorld.js';
 
-const world = await startWorld();
-after(world.close);
+const world = await startStillWorld();
 
 async function listening(place, details) {
   const worker = await place.worker(details);
@@ -18,10 +18,7 @@ async function listening(place, details) {
   return { ...worker, heard };
 }
 
-const stored = async (worker, wanted = 'job_new') =>
-  (await worker.get('/notifications')).notifications.filter(({ type }) => type === wanted);
-
-const alertedJobIds = async (worker) => (await stored(worker)).map(({ targetId }) => targetId);
+const alertedJobIds = async (worker) => (await noticesOf(worker, 'job_new')).map(({ targetId }) => targetId);
 
 test('a new job alerts the workers it matches, once each, even when it is posted again', async () => {
   const place = ownPlace(world);
@@ -39,7 +36,7 @@ test('a new job alerts the workers it matches, once each, even when it is posted
   const [job] = await Promise.all([place.job(posting), place.job(posting)]);
   await place.job(posting);
 
-  const [{ workerId, read, ...notification }, ...more] = await stored(worker);
+  const [{ workerId, read, ...notification }, ...more] = await noticesOf(worker, 'job_new');
   assert.deepEqual([workerId, read, more], [worker.id, false, []]);
   assert.deepEqual(notification.params, {
     skillId: 'cleaning',
@@ -50,7 +47,7 @@ test('a new job alerts the workers it matches, once each, even when it is posted
   assert.deepEqual(await worker.heard('job:new'), [{ jobId: job.id, notification }]);
   assert.deepEqual(await worker.heard('notification:new'), []);
   for (const other of unmatched)
-    assert.deepEqual([await other.heard('job:new'), await stored(other)], [[], []]);
+    assert.deepEqual([await other.heard('job:new'), await noticesOf(other, 'job_new')], [[], []]);
 });
 
 test('a job that matches nobody reaches nobody', async () => {
@@ -150,12 +147,12 @@ test('a worker not seen for 12 hours is set off duty and told once, unless their
 
   const standing = async (worker) => ({
     online: (await matched(worker)).online,
-    told: (await stored(worker, 'off_duty')).length,
+    told: (await noticesOf(worker, 'off_duty')).length,
     alerted: await alertedJobIds(worker),
   });
   assert.deepEqual(await standing(absent), { online: false, told: 1, alerted: [before.id] });
   assert.deepEqual(await standing(resting), { online: false, told: 0, alerted: [] });
   for (const worker of [active, inPocket]) {
-    assert.deepEqual(await standing(worker), { online: true, told: 0, alerted: [since.id, before.id] });
+    assert.deepEqual(await standing(worker), { online: true, told: 0, alerted: [before.id, since.id] });
   }
 });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { createClient } from '../../../dev/server/client.js';
 import { pointAt } from '../../../rules/geo.js';
 import { updateJob } from '../../../server/jobs/sql.js';
@@ -15,10 +15,10 @@ import {
   matchedPages,
   ownPlace,
 } from '../../support/matchingScenes.js';
-import { startWorld } from '../../support/world.js';
+import { assertFields } from '../../support/outcomes.js';
+import { startStillWorld } from '../../support/stillWorld.js';
 
-const world = await startWorld();
-after(world.close);
+const world = await startStillWorld();
 
 const skillsAt200 = (...skillIds) => skillIds.map((skillId) => ({ skillId, hourlyRate: 200 }));
 
@@ -174,6 +174,24 @@ test('a change to an open job reaches the list, and it stays hidden from those w
   await updateJob(world.db, job.id, { offeredRate: 50 });
   assert.deepEqual(await matchedIds(other, { sort: 'best' }), [farther.id, job.id]);
   assert.deepEqual(await matchedIds(worker), [farther.id]);
+});
+
+test('a card follows its customer’s name, verification and reviews', async () => {
+  const place = ownPlace(world);
+  const [worker, { customerId }] = await Promise.all([place.worker(), place.job()]);
+  await world.partner.put(`/partner/customers/${customerId}`, {
+    name: 'Anita Rao',
+    phone: '9845012345',
+    verified: false,
+  });
+  for (const stars of [4, 4]) await place.pastJob(worker, { customerId, byWorker: { stars } });
+  assertFields((await matched(worker)).jobs[0], {
+    customerName: 'Anita Rao',
+    customerVerified: false,
+    customerRating: 4,
+    customerRatingCount: 2,
+    status: 'open',
+  });
 });
 
 test('off duty or unverified, a worker learns only how many jobs are waiting', async () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { pointAt } from '../../../rules/geo.js';
 import { DAY_MS } from '../../../rules/indianTime.js';
 import {
@@ -9,12 +9,11 @@ import {
   matchedIds,
   matchedPages,
   ownPlace,
-  payloadsOf,
 } from '../../support/matchingScenes.js';
-import { startWorld } from '../../support/world.js';
+import { payloadsOf } from '../../support/outcomes.js';
+import { startStillWorld } from '../../support/stillWorld.js';
 
-const world = await startWorld();
-after(world.close);
+const world = await startStillWorld();
 
 test('before the award, nothing sent to a worker holds the address, true point, code or phone', async () => {
   const place = ownPlace(world);

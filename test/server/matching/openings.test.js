@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { DAY_PARTS, MOST_SLOTS } from '../../../rules/availability.js';
 import { MOST_SKILLS, SKILL_IDS } from '../../../rules/skills.js';
 import { seededDice } from '../../support/dice.js';
 import * as crowd from '../../support/matchingCrowd.js';
 import { idsOf, january, matched, matchedPages, ownPlace } from '../../support/matchingScenes.js';
-import { startWorld } from '../../support/world.js';
+import { startStillWorld } from '../../support/stillWorld.js';
 
-const world = await startWorld();
-after(world.close);
+const world = await startStillWorld();
 
 const THURSDAY_MORNING = { weekday: 4, ...DAY_PARTS.morning };
 

@@ -1,17 +1,20 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { createClient } from '../../../dev/server/client.js';
 import { startDevServer } from '../../../dev/server/devServer.js';
 import { BIDDING_CLOSES_MS } from '../../../rules/bidding.js';
 import { openSession } from '../../../server/auth/sessions.js';
+import { openDatabase } from '../../../server/core/database.js';
 import { newJob } from '../../../server/jobs/posting.js';
-import { workersMatching } from '../../../server/matching/searchSql.js';
+import { searchOf } from '../../../server/matching/matchedJobs.js';
+import { countBySkillAndDay, rankedMatches, workersMatching } from '../../../server/matching/searchSql.js';
+import { findSeeker, rankedOffers } from '../../../server/matching/sql.js';
 import { seededDice } from '../../support/dice.js';
 import * as crowd from '../../support/matchingCrowd.js';
 import { dayOf, expectedList, jobsWaitingFor, workersToAlert } from '../../support/matchingOracle.js';
 import { idsOf, january, matchedPages } from '../../support/matchingScenes.js';
-import { startWorld } from '../../support/world.js';
+import { startStillWorld } from '../../support/stillWorld.js';
 
 // In each, India's date differs from the server's or the database's. The week turns on the night of the 9th.
 const SETTINGS = [
@@ -22,8 +25,7 @@ const SETTINGS = [
 const ASKING_IN_EACH = 80;
 const POSTED_IN_EACH = 40;
 
-const world = await startWorld();
-after(world.close);
+const world = await startStillWorld();
 
 const dice = seededDice('matching');
 const customers = crowd.several(30, () => crowd.drawCustomer(dice));
@@ -88,6 +90,23 @@ test('every job finds exactly the workers that brute force finds', async () => {
     assert.deepEqual(found[index].sort(), idsOf(workersToAlert(workers, job)).sort());
   }
   assert.ok(found.flat().length > 10 * jobs.length, 'the crowd is too thin to show anything');
+});
+
+test('PostgreSQL keeps one plan for each search, since planning it costs more than running it', async () => {
+  const db = openDatabase(world.databaseUrl, { connections: 1 });
+  await db.pool.query('vacuum analyze');
+  for (const [index, { id }] of workers.slice(0, 10).entries()) {
+    const search = searchOf(await findSeeker(db, id), SETTINGS[0].now);
+    for (const sort of ['nearest', 'best'])
+      await rankedOffers(db, id, rankedMatches(search, { sort, limit: 31 }));
+    await countBySkillAndDay(db, search, [SETTINGS[1].now]);
+    await db.values(workersMatching(newJob(jobs[index])));
+  }
+  const plannedEachTime = await db.values(
+    sql`select statement from pg_prepared_statements where custom_plans > 5`,
+  );
+  await db.close();
+  assert.deepEqual(plannedEachTime, []);
 });
 
 for (const [round, setting] of SETTINGS.entries()) {

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { customerRated, january, matched, matchedIds, ownPlace } from '../../support/matchingScenes.js';
-import { startWorld } from '../../support/world.js';
+import { startStillWorld } from '../../support/stillWorld.js';
 
-const world = await startWorld();
-after(world.close);
+const world = await startStillWorld();
 
 /** A ₹200 cleaner on foot, for whom the usual job has nothing to remark on. */
 async function scene(details) {
