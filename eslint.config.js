@@ -4,6 +4,8 @@ import globals from 'globals';
 
 const PRODUCT = ['./src', './server', './rules', './index.js'];
 
+const NOT_TEXT = 'JSXElement[openingElement.name.name!=/^(Txt|Caption)$/]';
+
 // Imports run one way. `target` may not import `from`.
 const zones = [
   { target: PRODUCT, from: ['./dev', './test', './bench'] },
@@ -36,6 +38,18 @@ export default [
   {
     files: ['{server,dev,test,bench,plugins}/**', '*.config.js', '**/*.cjs'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NOT_TEXT} > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])`,
+          message: 'A browser shows text outside <Txt>, but a phone fails on it.',
+        },
+      ],
+    },
   },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
 ];

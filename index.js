@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from './src/App.js';
 import { startRuntime } from './src/runtime/startRuntime.js';
+import { takeBackButton } from './src/services/backButton.js';
 import { startCrashReports } from './src/services/crashReports/crashReports.js';
 import { dialler } from './src/services/dialler.js';
 import { documents } from './src/services/documents.js';
@@ -33,6 +34,7 @@ const runtime = startRuntime({
   SelfieCamera,
   Map: PhoneMap,
   eraseFiles,
+  takeBackButton,
   passkeys,
   documents,
   speech,

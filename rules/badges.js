@@ -4,7 +4,7 @@ export const BADGE_LADDER = [
   { level: 'gold', jobs: 100 },
 ];
 export const BADGE_LEVELS = ['none', ...BADGE_LADDER.map((rung) => rung.level)];
-export const BADGE_AVERAGE = 4;
+const BADGE_AVERAGE = 4;
 
 const NEAR_THE_LINE_AVERAGE = 4.2;
 

@@ -19,6 +19,3 @@ function render(value) {
 /** A template tag for pages and PDFs, in which every value stays text unless it is itself markup. */
 export const html = (parts, ...values) =>
   new Markup(parts.reduce((source, part, index) => source + render(values[index - 1]) + part));
-
-/** For markup that our own code made, never for what a user wrote. */
-export const trustedMarkup = (source) => new Markup(source);

@@ -10,7 +10,7 @@ export const SIGN_IN_CODE = {
 };
 /** Raise it when the data notice changes in meaning. */
 export const DATA_NOTICE_VERSION = 1;
-export const NAME_LENGTH = 80;
+const NAME_LENGTH = 80;
 export const ID_TYPES = ['aadhaar', 'pan'];
 
 const AGE = { min: 18, max: 110 };

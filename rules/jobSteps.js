@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toMs } from './indianTime.js';
 import { capHours } from './pay.js';
 
 /** The order in which a job moves. `cancelled` stands outside it. */
-export const JOB_PATH = ['open', 'awarded', 'en_route', 'arrived', 'in_progress', 'completed'];
+const JOB_PATH = ['open', 'awarded', 'en_route', 'arrived', 'in_progress', 'completed'];
 export const JOB_STATUSES = [...JOB_PATH, 'cancelled'];
 
 export const START_CODE = { digits: 4, tries: 5, lockMs: 5 * MINUTE_MS };

@@ -1,5 +1,6 @@
 .desk-panels {
   display: grid;
+  padding: 14px;
   gap: 8px;
   color: #0f172a;
   font:
@@ -14,6 +15,7 @@
   display: grid;
   gap: 7px;
   padding: 10px 12px;
+  border: 1px solid #e4e8ee;
   border-radius: 12px;
   background: white;
 }
@@ -41,7 +43,7 @@
   flex-wrap: nowrap;
   color: #475569;
 }
-.desk-panel :is(button, select, input[type='number']) {
+.desk-panel :where(button, select, input[type='number']) {
   min-height: 28px;
   padding: 0 9px;
   border: 1px solid #c9d3e0;

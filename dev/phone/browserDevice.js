@@ -8,6 +8,7 @@ import { ShareSheet } from './os/ShareSheet.js';
 import { phone } from './phoneState.js';
 import { DrawnSelfieCamera } from './photos/DrawnSelfieCamera.js';
 import { driveAppState } from './services/appState.js';
+import { takeBackButton } from './services/backButton.js';
 import { documents } from './services/documents.js';
 import { createLocation } from './services/location.js';
 import { createNotifications } from './services/notifications.js';
@@ -41,6 +42,7 @@ export function createBrowserDevice({ serverUrl }) {
     Map: DrawnMap,
     // Here a photo lives inside its draft, and a document in its own tab.
     eraseFiles() {},
+    takeBackButton,
     passkeys,
     documents,
     speech,

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { startOfIndianDay } from '../../rules/indianTime.js';
 
 const single = (queryKey, queryFn) => ({ queryKey, queryFn });
@@ -8,10 +9,20 @@ const paged = (queryKey, listName, fetchPage) => ({
   queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
+  structuralSharing: (before, after) => keepUnchangedRows(before, after, listName),
   meta: { listName },
 });
 
 export const rowsOf = (data, listName) => data?.pages.flatMap((page) => page[listName]) ?? [];
+
+/** Matches rows by id, not by place, so that a row added at the top redraws none of the others. */
+function keepUnchangedRows(before, after, listName) {
+  const shared = replaceEqualDeep(before, after);
+  if (shared === before) return before;
+  const earlier = new Map(rowsOf(before, listName).map((row) => [row.id, row]));
+  const kept = (rows) => rows.map((row) => replaceEqualDeep(earlier.get(row.id), row));
+  return { ...shared, pages: shared.pages.map((page) => ({ ...page, [listName]: kept(page[listName]) })) };
+}
 
 /** Every read that the app makes, as React Query options. A key's first part is what gets refreshed and kept. */
 export function createQueries({ api, queryClient, clock }) {
@@ -29,6 +40,9 @@ export function createQueries({ api, queryClient, clock }) {
       refetchOnMount: 'always',
     };
   }
+
+  const notifications = (unread) =>
+    paged(['notifications', unread], 'notifications', (page) => api.notifications.list({ unread, ...page }));
 
   function matched(filters) {
     const queryKey = ['matched', filters];
@@ -74,10 +88,12 @@ export function createQueries({ api, queryClient, clock }) {
     badges: () => single(['badges'], async () => (await api.badges.all()).badges),
     reviews: (skillId) =>
       paged(['reviews', skillId], 'reviews', (page) => api.badges.reviews({ skillId, ...page })),
-    notifications: (unread) =>
-      paged(['notifications', unread], 'notifications', (page) =>
-        api.notifications.list({ unread, ...page }),
-      ),
+    notifications,
+    /** The newest page, asked for now and not before. The bell and the list get it too. */
+    async latestNotifications() {
+      await queryClient.cancelQueries(notifications(false));
+      return (await queryClient.fetchInfiniteQuery({ ...notifications(false), staleTime: 0 })).pages[0];
+    },
     tickets: () => paged(['tickets'], 'tickets', api.support.tickets),
     ticket: (ticketId) => ({
       ...single(['ticket', ticketId], () => api.support.ticket(ticketId)),

@@ -11,7 +11,7 @@ import { figurePanels, sheetOfPaper } from './sheetOfPaper.js';
 /** A month is listed by day, and a year by month. */
 const ROW_NAMES = { month: dateText, year: (day) => monthPeriod(day, 0).label };
 
-function rowsOf(kind, days) {
+function statementRows(kind, days) {
   const nameOf = ({ day }) => ROW_NAMES[kind](day);
   return [...new Set(days.map(nameOf))].map((name) => ({
     name,
@@ -62,7 +62,7 @@ export function statementDocument({ kind, period, days }, worker, now) {
             <th>${i18n.t('statement.earned')}</th>
           </tr>
         </thead>
-        ${rowsOf(kind, days).map(row)}
+        ${statementRows(kind, days).map(row)}
       </table>
       <div class="panel total">
         <span>${i18n.t('money.total')}</span><span>${formatPaise(total.amount)}</span>

@@ -39,5 +39,5 @@ export function useListHold() {
 
   const showTop = () => list.current?.scrollToOffset({ offset: 0 });
 
-  return { isHeld: isTouched || isScrolled, handlers, letGo, showTop };
+  return { isSteady: isTouched || isScrolled, handlers, letGo, showTop };
 }

@@ -7,7 +7,11 @@ import { usePages } from './useServerData.js';
 
 export const useNotifications = (unreadOnly) => usePages((queries) => queries.notifications(unreadOnly));
 
-export const useUnreadCount = () => useNotifications(true).data?.unread ?? 0;
+// The PushChannel fetches these whenever the socket connects, so a screen need not ask again.
+const useLatestNotifications = () =>
+  usePages((queries) => queries.notifications(false), { refetchOnMount: false });
+
+export const useUnreadCount = () => useLatestNotifications().data?.unread ?? 0;
 
 export function useMarkAllRead() {
   const { api } = useRuntime();
@@ -31,8 +35,11 @@ export function useMarkRead() {
 export function useNewsOnScreen(type, targetId) {
   const { alerts } = useRuntime();
   const markRead = useMarkRead();
-  const unreadIds = useNotifications(true)
-    .rows.filter((notification) => notification.type === type && notification.targetId === targetId)
+  const unreadIds = useLatestNotifications()
+    .rows.filter(
+      (notification) =>
+        !notification.read && notification.type === type && notification.targetId === targetId,
+    )
     .map(({ id }) => id)
     .join();
   useEffect(() => alerts.watch(type, targetId), [alerts, type, targetId]);

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { MINUTE_MS, SECOND_MS, startOfIndianDay } from '../../rules/indianTime.js';
 import { minutesWorked } from '../../rules/pay.js';
@@ -10,14 +11,15 @@ function useClockReading(stepMs, read) {
       let timer;
       function tick() {
         clearTimeout(timer);
-        timer = setTimeout(tick, stepMs - (clock.now() % stepMs));
+        // The foreground service keeps timers running with the screen off, where a tick only costs battery.
+        if (focusManager.isFocused()) timer = setTimeout(tick, stepMs - (clock.now() % stepMs));
         onChange();
       }
       tick();
-      const stopFollowing = clock.subscribe(tick);
+      const stops = [clock.subscribe(tick), focusManager.subscribe(tick)];
       return () => {
         clearTimeout(timer);
-        stopFollowing();
+        for (const stop of stops) stop();
       };
     },
     [clock, stepMs],

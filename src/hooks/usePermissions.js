@@ -65,8 +65,10 @@ export const useLocating = (onPoint) =>
 export function useLocationDemand() {
   const { device, queryClient } = useRuntime();
   return async function demandLocation() {
+    if ((await device.location.permission()) === 'granted') return;
     const status = await device.location.requestPermission();
     queryClient.invalidateQueries({ queryKey: ['phone'] });
+    if (status === 'off') throw new Failure('location_off');
     if (status !== 'granted') throw new Failure('location_denied');
   };
 }

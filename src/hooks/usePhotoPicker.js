@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useDevice } from '../context/runtime.js';
+import { useRuntime } from '../context/runtime.js';
 import { Failure } from '../utils/failure.js';
 import { useAction } from './useAction.js';
 
@@ -8,18 +8,23 @@ const asFailure = (error) =>
 
 /** `run('camera')` or `run('gallery')` hands a compressed photo to `onPhoto`. */
 export function usePhotoPicker(subject, onPhoto) {
-  const { photos } = useDevice();
+  const {
+    device: { photos },
+    drafts,
+  } = useRuntime();
   const picker = useAction(
     async (source) => {
-      const photo = await (source === 'pending' ? photos.pending() : photos.pick({ source, subject })).catch(
-        asFailure,
-      );
+      drafts.write('photoSubject', subject);
+      const picking = source === 'pending' ? photos.pending(subject) : photos.pick({ source, subject });
+      const photo = await picking.catch(asFailure).finally(() => drafts.write('photoSubject', undefined));
       if (photo) onPhoto(await photos.compress(photo).catch(asFailure));
     },
     { worksOffline: true },
   );
   // Android may kill the app while its camera is open, and hands the photo over at the next start.
   const { run } = picker;
-  useEffect(() => run('pending'), [run]);
+  useEffect(() => {
+    if (drafts.read('photoSubject') === subject) run('pending');
+  }, [drafts, subject, run]);
   return picker;
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useRuntime, useStoreField } from '../context/runtime.js';
 
 /** Rows that left stay in place, marked `isGone`. New rows join only at the end, where they move nothing. */
-export function holdInPlace(shown, latest) {
+function holdInPlace(shown, latest) {
   const latestById = new Map(latest.map((job) => [job.id, job]));
   const shownIds = new Set(shown.map((job) => job.id));
   const lastKnown = latest.findLastIndex((job) => shownIds.has(job.id));
@@ -10,13 +10,13 @@ export function holdInPlace(shown, latest) {
   return [...kept, ...latest.slice(lastKnown + 1)];
 }
 
-/** A live list that does not move while `isHeld`. `waiting` counts the jobs kept back meanwhile. */
-export function useSteadyJobs(latest, { isHeld, listKey }) {
+/** A live list that does not move while `isSteady`. `waiting` counts the jobs kept back meanwhile. */
+export function useSteadyJobs(latest, { isSteady, listKey }) {
   const hiddenIds = useStoreField(useRuntime().dismissed, 'jobIds');
-  const [state, setState] = useState({ shown: latest, latest, isHeld, listKey });
-  if (state.latest !== latest || state.isHeld !== isHeld || state.listKey !== listKey) {
-    const shown = isHeld && state.listKey === listKey ? holdInPlace(state.shown, latest) : latest;
-    setState({ shown, latest, isHeld, listKey });
+  const [state, setState] = useState({ shown: latest, latest, isSteady, listKey });
+  if (state.latest !== latest || state.isSteady !== isSteady || state.listKey !== listKey) {
+    const shown = isSteady && state.listKey === listKey ? holdInPlace(state.shown, latest) : latest;
+    setState({ shown, latest, isSteady, listKey });
   }
 
   const jobs = useMemo(

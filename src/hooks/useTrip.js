@@ -1,4 +1,4 @@
-import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
+import { focusManager, useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { kmBetween } from '../../rules/geo.js';
 import { hasStrayed, routeProgress } from '../../rules/routeProgress.js';
@@ -7,39 +7,42 @@ import { useRuntime, useStoreField } from '../context/runtime.js';
 import { placeOf, useMe } from './useMe.js';
 
 const REROUTE_AT_MOST_EVERY_MS = 5000;
-const RETRY_ESTIMATE_AFTER_MS = 60_000;
+const RETRY_AFTER_MS = 30_000;
 
-const routeKey = (job) => ['route', job.id];
-
-/** The way to a job, what is left of it from here, and a new route when the worker leaves it. */
-export function useTrip(job) {
-  const { api, device, tracker } = useRuntime();
-  const me = useMe();
+function routeQuery({ api, device, tracker }, me, job) {
   const { travelMode: mode, language } = me;
-  const trackedFix = useStoreField(tracker, 'fix');
-  const fix = useStoreField(tracker, 'jobId') === job.id ? trackedFix : null;
-
-  async function findRoute() {
+  async function queryFn() {
     const { lat, lng } = tracker.get().fix ?? (await device.location.currentFix().catch(() => placeOf(me)));
     return { ...(await api.jobs.route(job.id, { lat, lng, mode })), askedFrom: { lat, lng }, mode, language };
   }
+  return { queryKey: ['route', job.id], queryFn };
+}
+
+/** The way to a job, what is left of it from here, and a new route when the worker leaves it. */
+export function useTrip(job) {
+  const runtime = useRuntime();
+  const me = useMe();
+  const { travelMode: mode, language } = me;
+  const trackedFix = useStoreField(runtime.tracker, 'fix');
+  const fix = useStoreField(runtime.tracker, 'jobId') === job.id ? trackedFix : null;
   const {
     data: route,
     error,
     dataUpdatedAt,
+    errorUpdatedAt,
     refetch,
-  } = useQuery({ queryKey: routeKey(job), queryFn: findRoute });
+  } = useQuery(routeQuery(runtime, me, job));
 
   useEffect(() => {
-    if (!route) return;
+    if (!route || !focusManager.isFocused() || Date.now() - errorUpdatedAt < RETRY_AFTER_MS) return;
     const ageMs = Date.now() - dataUpdatedAt;
     const isOutdated =
       route.mode !== mode ||
       route.language !== language ||
-      (route.estimated && ageMs > RETRY_ESTIMATE_AFTER_MS) ||
+      (route.estimated && ageMs > RETRY_AFTER_MS) ||
       (fix && ageMs > REROUTE_AT_MOST_EVERY_MS && hasStrayed(route, fix));
     if (isOutdated) refetch({ cancelRefetch: false });
-  }, [route, dataUpdatedAt, mode, language, fix, refetch]);
+  }, [route, dataUpdatedAt, errorUpdatedAt, mode, language, fix, refetch]);
 
   const position = fix ?? route?.askedFrom;
   const progress = useMemo(() => route && routeProgress(route, position), [route, position]);
@@ -48,9 +51,10 @@ export function useTrip(job) {
 
 /** When to leave for each job: by its route where one is known, else by an estimate. */
 export function useLeaveTimes(jobs) {
+  const runtime = useRuntime();
   const me = useMe();
   const routes = useQueries({
-    queries: jobs.map((job) => ({ queryKey: routeKey(job), queryFn: skipToken })),
+    queries: jobs.map((job) => ({ ...routeQuery(runtime, me, job), enabled: false })),
   });
   return jobs.map((job, index) =>
     leaveBy(
@@ -60,7 +64,7 @@ export function useLeaveTimes(jobs) {
   );
 }
 
-export function useSharing(jobId) {
+export function useLocationSharing(jobId) {
   const { tracker } = useRuntime();
   const isTracked = useStoreField(tracker, 'jobId') === jobId;
   return {

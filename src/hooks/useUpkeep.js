@@ -5,14 +5,11 @@ import { metersBetween } from '../../rules/geo.js';
 import { NOTIFICATION_KINDS } from '../../rules/notificationKinds.js';
 import { useIsOnline, useRuntime } from '../context/runtime.js';
 import { placeOf, useLocationChange, useMe, usePreferenceChange } from './useMe.js';
-import { useTotals } from './useMoney.js';
-import { useUnreadCount } from './useNotifications.js';
+import { useOfflineStock } from './useOfflineStock.js';
 import { useLocationPermission } from './usePermissions.js';
 
 // Changes of location are limited, so standing still spends none.
 const WORTH_MOVING_METERS = 150;
-// Long enough for Home's own requests to have had the network to themselves.
-const STOCK_UP_AFTER_MS = 2000;
 
 function useGpsRefresh() {
   const { device, queryClient, queries } = useRuntime();
@@ -42,28 +39,6 @@ function useLanguageOnServer() {
   useEffect(() => {
     if (isBehind && isOnline) save({ language });
   }, [isBehind, isOnline, language, save]);
-}
-
-/** Fetches what should open without signal though it was never opened, whenever there is news of it. */
-function useOfflineStock() {
-  const { queryClient, queries } = useRuntime();
-  const isOnline = useIsOnline();
-  const totals = useTotals().data;
-  const unread = useUnreadCount();
-  useEffect(() => {
-    if (!isOnline) return undefined;
-    const lists = [
-      queries.invoices(),
-      queries.myJobs('history'),
-      queries.bids(),
-      queries.notifications(false),
-    ];
-    const timer = setTimeout(
-      () => lists.forEach((list) => queryClient.prefetchInfiniteQuery({ ...list, staleTime: Infinity })),
-      STOCK_UP_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isOnline, totals, unread, queryClient, queries]);
 }
 
 /** The quiet work that goes on while a worker is signed in. */

@@ -36,7 +36,7 @@ function Routes({ pages, sheets = {} }) {
   );
 }
 
-function stageOf(me) {
+function accountStage(me) {
   if (me.deletionRequestedAt) return 'leaving';
   return me.isNew ? 'settingUp' : 'working';
 }
@@ -48,7 +48,7 @@ const ROUTES_BY_STAGE = {
 };
 
 function SignedIn() {
-  const stage = useMeRecord({ select: stageOf });
+  const stage = useMeRecord({ select: accountStage });
   return stage.data ? (
     <Routes key={stage.data} {...ROUTES_BY_STAGE[stage.data]} />
   ) : (

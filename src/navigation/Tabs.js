@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCelebration } from '../hooks/useBadges.js';
-import { useResumeActiveJob, useWantedTarget } from '../hooks/useOpening.js';
+import { useResumeActiveJob, useWantedTarget } from '../hooks/useTargets.js';
 import { useReminders } from '../hooks/useReminders.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
 import { Home } from '../screens/find/Home.js';

@@ -6,7 +6,7 @@ import { notificationText, targetOf } from '../utils/notificationText.js';
 const BURST = { gatherMs: 500, quietMs: 10_000 };
 
 /** Shows what the PushChannel brings: as a banner while the app is in front, else in the phone's shade. */
-export function createAlerts({ device, pushChannel, clock, openTarget }) {
+export function createAlerts({ device, pushChannel, clock, acknowledge, openTarget }) {
   const watched = new Set();
   let burst = [];
   let lastJobAt = 0;
@@ -23,10 +23,18 @@ export function createAlerts({ device, pushChannel, clock, openTarget }) {
   const presentOne = (notification) =>
     present(notification.id, notificationText(notification, clock.now()), targetOf(notification));
 
+  /** An award or cancel that is not acknowledged also goes by SMS, as it should if nobody could see it. */
+  async function presentAndAcknowledge(notification) {
+    presentOne(notification);
+    const couldBeSeen =
+      AppState.currentState === 'active' || (await device.notifications.permission()) === 'granted';
+    if (couldBeSeen) await acknowledge([notification.id]).catch(() => {});
+  }
+
   /** Later jobs of a burst replace its first alert, which becomes their count. */
   function presentBurst() {
     gathering = null;
-    if (burst.length === 1) presentOne(burst[0]);
+
     if (burst.length <= 1) return;
     const words = {
       title: i18n.t('alerts.burst.title', { count: burst.length }),
@@ -36,10 +44,11 @@ export function createAlerts({ device, pushChannel, clock, openTarget }) {
   }
 
   pushChannel.onMessage((notification) => {
-    if (notification.type !== 'job_new') return presentOne(notification);
+    if (notification.type !== 'job_new') return presentAndAcknowledge(notification);
     burst = Date.now() - lastJobAt < BURST.quietMs ? [...burst, notification] : [notification];
     lastJobAt = Date.now();
-    gathering ??= setTimeout(presentBurst, BURST.gatherMs);
+    if (burst.length === 1) presentOne(notification);
+    else gathering ??= setTimeout(presentBurst, BURST.gatherMs);
   });
   device.notifications.onTap(openTarget);
 

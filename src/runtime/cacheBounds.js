@@ -1,5 +1,5 @@
 // Android cannot read back a stored row of 2 MB.
-export const CACHE_BYTES = 1_450_000;
+const CACHE_BYTES = 1_450_000;
 
 /** What is stored for use without signal, most needed first, and how many of each kind. */
 export const KEPT = {

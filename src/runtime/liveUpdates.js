@@ -18,37 +18,52 @@ const STALE_AFTER = {
   'notification:new': ['notifications'],
   'me:update': ['me', 'matched'],
 };
+// With the screen off, only what drives tracking is worth the worker's data.
+const NEEDED_UNSEEN = ['me', 'myJobs'];
 // One change sends several events, and one refetch should serve them all.
 const GATHER_MS = 120;
 
+/** Keeps the cache in step with the server. Gives a function that outdates everything. */
 export function keepDataLive({ socket, queryClient, connection }) {
-  const staleRoots = new Set();
+  const cache = queryClient.getQueryCache();
+  const outdated = new Set();
   let timer;
 
-  function refetchStale() {
-    // With the screen off, only what drives tracking is worth the worker's data.
-    const refetchType = (root) =>
-      focusManager.isFocused() || root === 'myJobs' || root === 'me' ? 'active' : 'none';
-    for (const root of staleRoots)
-      queryClient.invalidateQueries({ queryKey: [root], refetchType: refetchType(root) });
-    staleRoots.clear();
+  function refetchOutdated() {
     timer = null;
+    for (const query of outdated) {
+      // On slow data, a fetch that is dropped at every nudge would never land. It is repeated afterwards.
+      if (query.state.fetchStatus === 'fetching') continue;
+      outdated.delete(query);
+      const refetchType =
+        focusManager.isFocused() || NEEDED_UNSEEN.includes(query.queryKey[0]) ? 'active' : 'none';
+      queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true, refetchType });
+    }
   }
 
+  function outdate(queries) {
+    for (const query of queries) outdated.add(query);
+    timer ??= setTimeout(refetchOutdated, GATHER_MS);
+  }
+  const outdateAll = () => outdate(cache.getAll());
+
+  cache.subscribe(
+    ({ query }) => outdated.has(query) && query.state.fetchStatus !== 'fetching' && outdate([]),
+  );
   for (const [event, roots] of Object.entries(STALE_AFTER)) {
-    socket.on(event, () => {
-      for (const root of roots) staleRoots.add(root);
-      timer ??= setTimeout(refetchStale, GATHER_MS);
-    });
+    socket.on(event, () =>
+      outdate(cache.findAll({ predicate: ({ queryKey }) => roots.includes(queryKey[0]) })),
+    );
   }
 
-  const refetchAll = () => queryClient.invalidateQueries({}, { cancelRefetch: false });
   let mayHaveMissedEvents = false;
   for (const event of ['disconnect', 'connect_error']) socket.on(event, () => (mayHaveMissedEvents = true));
-  socket.on('connect', () => mayHaveMissedEvents && refetchAll());
-  connection.subscribe(({ online }) => online && refetchAll());
+  socket.on('connect', () => mayHaveMissedEvents && outdateAll());
+  // If the socket is down as well, its return does this.
+  connection.subscribe(({ online }) => online && socket.connected && outdateAll());
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') refetchAll();
+    if (state === 'active') outdateAll();
   });
+  return outdateAll;
 }

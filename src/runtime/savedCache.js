@@ -9,7 +9,11 @@ export function createQueryClient() {
   const queryClient = new QueryClient({
     defaultOptions: {
       // A retry that finds the app offline waits there, and runs when it is back.
-      queries: { staleTime: FRESH_MS, retry: (failures, error) => error.code === 'offline' && failures < 5 },
+      queries: {
+        staleTime: FRESH_MS,
+        refetchOnWindowFocus: false,
+        retry: (failures, error) => error.code === 'offline' && failures < 5,
+      },
       // By default a write made offline would be held and sent later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -20,7 +24,7 @@ export function createQueryClient() {
 
 /** Gives a function that loads the stored cache. From now on every change is saved. */
 export function keepCacheSaved(queryClient, storage) {
-  const persister = createAsyncStoragePersister({
+  const stored = createAsyncStoragePersister({
     key: 'cache',
     storage: {
       getItem: storage.read,
@@ -33,6 +37,16 @@ export function keepCacheSaved(queryClient, storage) {
     }),
     deserialize: (saved) => saved,
   });
+  let savedVersion;
+  const persister = {
+    ...stored,
+    /** It is called at every stir of the cache, and most bring no new data. */
+    persistClient(client) {
+      const version = client.clientState.queries.map(({ state }) => state.dataUpdatedAt).join();
+      if (version !== savedVersion) stored.persistClient(client);
+      savedVersion = version;
+    },
+  };
   // A failed refetch must not drop what was there before.
   const shouldDehydrateQuery = ({ queryKey, state }) => queryKey[0] in KEPT && state.data !== undefined;
   persistQueryClientSubscribe({ queryClient, persister, dehydrateOptions: { shouldDehydrateQuery } });

@@ -16,7 +16,8 @@ export function createSignIn({ device, session, storage, queryClient, pushChanne
       // One part that cannot be read must not keep the worker out.
       const attempt = (load) => load().catch((error) => device.crashReports.report(error));
       const [token] = await Promise.all([() => device.secureStore.get(TOKEN_KEY), ...restorers].map(attempt));
-      if (!token) await attempt(forgetWorker);
+      // A keychain that could not be read gives undefined, and may well open at the next start.
+      if (token === null) await attempt(forgetWorker);
       session.set({ isRestored: true, token: token ?? null });
       if (token) await pushChannel.register();
     },

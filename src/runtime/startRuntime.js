@@ -1,6 +1,6 @@
 import { createHttp } from '../api/http.js';
 import { createApi } from '../api/index.js';
-import { createQueries, rowsOf } from '../api/queries.js';
+import { createQueries } from '../api/queries.js';
 import { keepConnected, openSocket } from '../api/socket.js';
 import { createStore } from '../utils/store.js';
 import { createAlerts } from './alerts.js';
@@ -49,7 +49,7 @@ export function startRuntime(device, transport = { openSocket }) {
     connection,
     onTurnedAway: () => queryClient.invalidateQueries(queries.me()),
   });
-  keepDataLive({ socket, queryClient, connection });
+  const outdateAll = keepDataLive({ socket, queryClient, connection });
 
   const pings = createPingQueue({ storage, send: api.jobs.sendPing });
   socket.on('connect', pings.flush);
@@ -59,14 +59,16 @@ export function startRuntime(device, transport = { openSocket }) {
     socket,
     storage,
     clock,
-    acknowledge: api.notifications.markReceived,
-    fetchUnread: async () =>
-      rowsOf(
-        await queryClient.fetchInfiniteQuery({ ...queries.notifications(true), staleTime: 0 }),
-        'notifications',
-      ),
+    onMissed: outdateAll,
+    fetchStored: (cursor) => (cursor ? api.notifications.list({ cursor }) : queries.latestNotifications()),
   });
-  const alerts = createAlerts({ device, pushChannel, clock, openTarget: (target) => wanted.set({ target }) });
+  const alerts = createAlerts({
+    device,
+    pushChannel,
+    clock,
+    acknowledge: api.notifications.markReceived,
+    openTarget: (target) => wanted.set({ target }),
+  });
 
   const signIn = createSignIn({
     device,

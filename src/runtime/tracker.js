@@ -1,5 +1,5 @@
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
-import { PING_EVERY_MS, sharesLocation } from '../../rules/jobSteps.js';
+import { isActive, PING_EVERY_MS, sharesLocation } from '../../rules/jobSteps.js';
 import { rowsOf } from '../api/queries.js';
 import { i18n } from '../locales/i18n.js';
 import { createStore } from '../utils/store.js';
@@ -15,6 +15,7 @@ export function createTracker({ device, session, queryClient, queries, clock, pi
   let stopObserving = [];
   let nextPingAt = 0;
   let shownService;
+  let job;
 
   const words = (reason) => ({
     title: i18n.t(`service.${reason}.title`),
@@ -36,7 +37,9 @@ export function createTracker({ device, session, queryClient, queries, clock, pi
   function update() {
     const isSignedIn = Boolean(session.get().token);
     const jobs = isSignedIn ? rowsOf(active.getCurrentResult().data, 'jobs') : [];
-    const jobId = jobs.find((job) => sharesLocation(job) && job.id !== store.get().stoppedJobId)?.id ?? null;
+    // GPS stays on at the door too: Android could not start it again from a pocket when the work begins.
+    job = jobs.find((held) => isActive(held) && held.id !== store.get().stoppedJobId);
+    const jobId = job?.id ?? null;
     if (jobId !== store.get().jobId) {
       nextPingAt = 0;
       store.set({ jobId, isSharing: false, fix: null });
@@ -63,15 +66,14 @@ export function createTracker({ device, session, queryClient, queries, clock, pi
   i18n.on('languageChanged', () => session.get().isRestored && update());
 
   device.location.onFix((fix) => {
-    const { jobId } = store.get();
-    if (!jobId) return;
+    if (!job || !sharesLocation(job)) return;
     store.set({ fix: { lat: fix.lat, lng: fix.lng } });
     const at = clock.fromPhoneTime(fix.at);
     const lateMs = at - nextPingAt;
     if (lateMs < 0 && -lateMs <= PING_EVERY_MS) return;
     // Fixes never land on the beat, so the beat is kept unless a whole one was missed.
     nextPingAt = (Math.abs(lateMs) < PING_EVERY_MS ? nextPingAt : at) + PING_EVERY_MS;
-    pings.add({ jobId, lat: fix.lat, lng: fix.lng, at: new Date(at).toISOString() });
+    pings.add({ jobId: job.id, lat: fix.lat, lng: fix.lng, at: new Date(at).toISOString() });
   });
 
   return {

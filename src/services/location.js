@@ -8,6 +8,9 @@ import { createStandingOrder } from './standingOrder.js';
 const TRACKING_TASK = 'job-tracking';
 const FIX_TIMEOUT_MS = 15_000;
 
+// The system's dialog pauses the app, and the app asks for a fix whenever it resumes.
+const FIX_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+
 const TRACKING_OPTIONS = {
   accuracy: Location.Accuracy.High,
   timeInterval: 5000,
@@ -77,7 +80,7 @@ export const location = {
     new Promise((resolve, reject) => {
       // Indoors, the library's own call may never answer.
       const timer = setTimeout(() => reject(new Error('No GPS fix in time')), FIX_TIMEOUT_MS);
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      Location.getCurrentPositionAsync(FIX_OPTIONS)
         .then((position) => resolve(toFix(position)), reject)
         .finally(() => clearTimeout(timer));
     }),

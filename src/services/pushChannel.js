@@ -3,44 +3,56 @@ import { kindOf } from '../../rules/notificationKinds.js';
 import { createListeners } from '../utils/listeners.js';
 
 const IDS_REMEMBERED = 300;
+const MOST_CAUGHT_UP = 120;
 
 /**
  * Push with no vendor: our own socket, and the stored notifications for whatever it missed. Each
  * notification reaches the listeners once, across reconnects and restarts.
  */
-export function createPushChannel({ socket, storage, clock, fetchUnread, acknowledge }) {
+export function createPushChannel({ socket, storage, clock, fetchStored, onMissed }) {
   const listeners = createListeners();
   const mutedKinds = new Set();
   // One at a time, so that the socket and a catch-up cannot both deliver the same notification.
   let turn = Promise.resolve();
   const inTurn = (work) => (turn = turn.then(work, work));
 
-  const isStillNews = ({ type, params }) => type !== 'job_new' || clock.now() < biddingClosesAt(params);
+  const isNews = ({ type, params, read }) =>
+    !read && !mutedKinds.has(kindOf(type)) && (type !== 'job_new' || clock.now() < biddingClosesAt(params));
 
-  const receive = (notifications, { isCatchUp }) =>
+  /** Gives those that had not been seen before. */
+  const remember = (notifications) =>
     inTurn(async () => {
-      const seen = await storage.read('alerted');
-      const fresh = notifications.filter(({ id }) => !seen?.includes(id));
-      await storage.write('alerted', [...(seen ?? []), ...fresh.map(({ id }) => id)].slice(-IDS_REMEMBERED));
-      // What was already waiting at sign-in is left to the bell.
-      if (isCatchUp && !seen) return;
-      for (const notification of fresh.filter(isStillNews)) {
-        if (!mutedKinds.has(kindOf(notification.type))) listeners.emit(notification);
-      }
-      const owed = fresh.filter(({ type }) => type !== 'job_new').map(({ id }) => id);
-      // If this is lost, the worst that follows is an SMS.
-      if (owed.length > 0) acknowledge(owed).catch(() => {});
+      const seen = (await storage.read('alerted')) ?? [];
+      const fresh = notifications.filter(({ id }) => !seen.includes(id));
+      await storage.write('alerted', [...seen, ...fresh.map(({ id }) => id)].slice(-IDS_REMEMBERED));
+      return fresh;
     });
 
-  // A catch-up that fails is made again on the next connection.
-  const catchUp = () =>
-    fetchUnread().then(
-      (unread) => receive([...unread].reverse(), { isCatchUp: true }),
-      () => {},
-    );
+  const announce = (notifications) =>
+    notifications.filter(isNews).forEach((notification) => listeners.emit(notification));
 
-  const onEvent = ({ notification }) => notification && receive([notification], { isCatchUp: false });
-  const handlers = { connect: catchUp, 'job:new': onEvent, 'notification:new': onEvent };
+  async function catchUp() {
+    const seen = await storage.read('alerted');
+    let page = await fetchStored();
+    const stored = [...page.notifications];
+    while (seen && page.nextCursor && stored.length < MOST_CAUGHT_UP && !seen.includes(stored.at(-1).id)) {
+      page = await fetchStored(page.nextCursor);
+      stored.push(...page.notifications);
+    }
+    const missed = await remember(stored.reverse());
+    // What was already waiting at sign-in is left to the bell.
+    if (!seen || missed.length === 0) return;
+    announce(missed);
+    onMissed();
+  }
+
+  const onEvent = ({ notification }) => notification && remember([notification]).then(announce);
+  // A catch-up that fails is made again on the next connection.
+  const handlers = {
+    connect: () => catchUp().catch(() => {}),
+    'job:new': onEvent,
+    'notification:new': onEvent,
+  };
 
   return {
     async register() {

@@ -28,7 +28,9 @@ test('a new worker goes from install to a first bid in Hindi, through a reload m
 
   await app.page.reload();
   await expect(app.control('घर की सफ़ाई')).toBeChecked();
-  await app.taps('1 काम चुना, आगे बढ़ें', 'आगे बढ़ें');
+  await app.page.keyboard.press('Escape');
+  await expect(app.field('आपका नाम')).toHaveValue('आशा');
+  await app.taps('आगे बढ़ें', '1 काम चुना, आगे बढ़ें', 'आगे बढ़ें');
   await app.sees(t('setup.pickHome'));
   await app.tap('मेरी लोकेशन लें');
   await app.seesNo(t('setup.pickHome'));

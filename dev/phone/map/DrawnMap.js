@@ -28,26 +28,14 @@ function useCamera(view, size, inset) {
   return [camera, (moved) => flushSync(() => setFraming({ ...framing, moved }))];
 }
 
-function MapContents({
-  size,
-  view,
-  inset,
-  interactive,
-  pins,
-  onPinPress,
-  onPress,
-  onCenterChange,
-  ...drawn
-}) {
+function MapContents({ size, view, inset, interactive, pins, onPinPress, onPress, ...drawn }) {
   const [camera, moveCamera] = useCamera(view, size, inset);
   const [surface, setSurface] = useState(null);
-  const reportCenter = () => onCenterChange?.(fromPlane(camera));
 
   useMapGestures(surface, {
     onDrag: (right, down) => moveCamera(panned(camera, right, down)),
     onZoom: (factor) => moveCamera(zoomed(camera, factor)),
     onTap: (spot) => onPress?.(fromPlane(fromScreen(camera, spot))),
-    onRest: reportCenter,
   });
 
   // Focusing a pin outside the map would scroll the map's own box.
@@ -79,10 +67,7 @@ function MapContents({
               key={label}
               role="button"
               aria-label={label}
-              onPress={() => {
-                moveCamera(zoomed(camera, factor));
-                reportCenter();
-              }}
+              onPress={() => moveCamera(zoomed(camera, factor))}
               style={({ pressed }) => [styles.zoomButton, pressed && styles.pressed]}
             >
               <Ionicons name={icon} size={20} color={colors.navy} aria-hidden />

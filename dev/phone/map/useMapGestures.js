@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent } from 'react';
 
 // A pointer that moves less than this, in px, is a tap.
 const TAP_SLOP = 5;
-const WHEEL_REST_MS = 200;
 
 /**
  * Reports drags, taps and wheel turns on a DOM element. It listens there directly, so that a sheet or
@@ -17,7 +16,6 @@ export function useMapGestures(element, handlers) {
     const on = (type, listener) =>
       element.addEventListener(type, listener, { signal: listening.signal, passive: false });
     let grip = null;
-    let wheelRest;
 
     on('pointerdown', (event) => {
       if (event.button !== 0 || !event.isPrimary) return;
@@ -39,7 +37,6 @@ export function useMapGestures(element, handlers) {
     });
 
     on('lostpointercapture', () => {
-      if (grip?.dragged) report('onRest');
       grip = null;
     });
 
@@ -47,13 +44,8 @@ export function useMapGestures(element, handlers) {
       event.preventDefault();
       event.stopPropagation();
       report('onZoom', Math.exp(-event.deltaY / 400));
-      clearTimeout(wheelRest);
-      wheelRest = setTimeout(() => report('onRest'), WHEEL_REST_MS);
     });
 
-    return () => {
-      listening.abort();
-      clearTimeout(wheelRest);
-    };
+    return () => listening.abort();
   }, [element]);
 }

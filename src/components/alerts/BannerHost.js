@@ -19,7 +19,7 @@ function DropInBanner({ type, title, body, onPress, action, hide }) {
     act();
   };
   return (
-    <Row gap={0} role="alert" style={styles.banner}>
+    <Row gap={0} role="alert" aria-live="polite" style={styles.banner}>
       <Content onPress={onPress && closingThen(onPress)} style={styles.content}>
         <IconTile name={icon} tone={tone} round />
         <Column grow>

@@ -9,7 +9,7 @@ export function ReviewLine({ review: { stars, text }, byline }) {
   return (
     <Column gap={2}>
       <Row spread>
-        <Row gap={1} role="img" aria-label={t('reviews.stars', { count: stars })}>
+        <Row gap={1} role="img" accessible aria-label={t('reviews.stars', { count: stars })}>
           {[1, 2, 3, 4, 5].map((star) => (
             <Icon key={star} name={star <= stars ? 'star' : 'star-outline'} size={15} color={colors.star} />
           ))}

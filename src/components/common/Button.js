@@ -15,7 +15,7 @@ const LOOKS = {
 };
 const LEFT_TO_RIGHT = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 
-/** `onward` adds an arrow. `share` is the button's part of a row's width. A `deliberate` one cannot be hit by a double tap. */
+/** `onward` adds an arrow. `flex` is the button's part of a row's width. A `deliberate` one cannot be hit by a double tap. */
 export function Button({
   label,
   onPress,
@@ -25,7 +25,7 @@ export function Button({
   busy = false,
   disabled = false,
   deliberate = false,
-  share,
+  flex,
 }) {
   const isSettling = useIsSettling(deliberate);
   const { ink, iconInk = ink, fill, border = fill, gradient } = LOOKS[disabled ? 'disabled' : look];
@@ -37,7 +37,7 @@ export function Button({
       aria-busy={busy}
       style={[
         styles.button,
-        { backgroundColor: fill, flex: share },
+        { backgroundColor: fill, flex },
         !gradient && { borderWidth: 1, borderColor: border },
       ]}
     >

@@ -40,6 +40,7 @@ export function ChipChoice({ options, value, onChange, scrolls = false, style })
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.scroller, style]}
       contentContainerStyle={styles.scrolled}

@@ -19,9 +19,9 @@ export function BackOrConfirm({ action, onBack, backLabel, ...confirm }) {
           look="plain"
           label={backLabel ?? t('common.back')}
           onPress={onBack ?? navigation.goBack}
-          share={1}
+          flex={1}
         />
-        <Button deliberate busy={action?.busy} share={2} {...confirm} />
+        <Button deliberate busy={action?.busy} flex={2} {...confirm} />
       </Row>
     </>
   );

@@ -9,14 +9,14 @@ import { Caption, Txt } from './Txt.js';
 export function FieldError({ text }) {
   if (!text) return null;
   return (
-    <Txt size="small" role="alert" color={colors.danger}>
+    <Txt size="small" role="alert" aria-live="polite" color={colors.danger}>
       {text}
     </Txt>
   );
 }
 
 /** A labelled input. Text over `limit` is kept and marked, never cut. Other props go to the TextInput. */
-export function Field({ label, hint, error, prefix, limit, share, ...input }) {
+export function Field({ label, hint, error, prefix, limit, flex, ...input }) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const length = textLength(input.value);
@@ -24,7 +24,7 @@ export function Field({ label, hint, error, prefix, limit, share, ...input }) {
   const restingBorder = isFocused ? colors.navy : colors.borderStrong;
 
   return (
-    <Column gap={space.xs} style={{ flex: share }}>
+    <Column gap={space.xs} style={{ flex }}>
       <Row spread>
         <Txt size="small" bold>
           {label}

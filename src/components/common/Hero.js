@@ -20,7 +20,6 @@ export function Hero({ style, children }) {
 export function HeroAmount({ label, amount, size = 'figure' }) {
   return (
     <Column style={styles.amount}>
-      {' '}
       <Caption color={colors.onNavySoft}>{label}</Caption>
       <Txt size={amount.length > LONG_AMOUNT ? 'figure' : size} bold color={colors.onNavy}>
         {amount}

@@ -9,7 +9,7 @@ import { Column, Row } from './layout.js';
 import { Motion } from './Motion.js';
 import { Placeholder } from './Placeholder.js';
 
-export function Skeleton({ hero = false, cards = 3 }) {
+function Skeleton({ hero = false, cards = 3 }) {
   const { t } = useTranslation();
   return (
     <Motion kind="pulse" role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 const STAGGER_MS = 60;
@@ -24,11 +26,9 @@ const MOTIONS = {
 
 /** Plays a motion on mount, unless the phone asks for less. `order` staggers a list's first rows. */
 export function Motion({ kind = 'rise', order = 0, style, ...props }) {
-  const isStill = useReducedMotion() || order >= ROWS_STAGGERED;
-  return (
-    <Animated.View
-      {...props}
-      style={[style, !isStill && { ...MOTIONS[kind], animationDelay: order * STAGGER_MS }]}
-    />
-  );
+  // A row that later moves up the list must not play its entrance again.
+  const [place] = useState(order);
+  const isStill = useReducedMotion() || place >= ROWS_STAGGERED;
+  if (isStill) return <View {...props} style={style} />;
+  return <Animated.View {...props} style={[style, MOTIONS[kind], { animationDelay: place * STAGGER_MS }]} />;
 }

@@ -8,7 +8,7 @@ import { Column } from './layout.js';
 import { Touch } from './Touch.js';
 import { Txt } from './Txt.js';
 
-const FIXED_IN_SETTINGS = ['camera_denied', 'location_denied'];
+const FIXED_IN_SETTINGS = { camera_denied: 'app', location_denied: 'app', location_off: 'location' };
 
 /** `action` is `{ label, onPress }`. Its label ends the text, and the whole notice takes the tap. */
 export function Notice({ title, text, tone = 'notice', icon = 'information-circle', action }) {
@@ -46,14 +46,14 @@ export function FailureNotice({ of: { error, retry }, remedy }) {
   const { systemSettings } = useDevice();
   if (!error) return null;
 
-  const toSettings = FIXED_IN_SETTINGS.includes(error.code) && {
+  const toSettings = error.code in FIXED_IN_SETTINGS && {
     label: t('common.openSettings'),
-    onPress: () => systemSettings.open('app'),
+    onPress: () => systemSettings.open(FIXED_IN_SETTINGS[error.code]),
   };
   const again = !isRefusal(error) && retry && { label: t('common.retry'), onPress: retry };
   const icon = error.code === 'offline' ? 'cloud-offline' : 'alert-circle';
   return (
-    <View role="alert">
+    <View role="alert" aria-live="polite">
       <Notice
         tone="danger"
         icon={icon}

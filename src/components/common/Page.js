@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../styles/theme.js';
+import { Deferred } from './Deferred.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { BackButton, Bell, TopBar } from './TopBar.js';
 
@@ -16,7 +17,7 @@ export function Page({ title, isTab = false, right, top, source, children }) {
       <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
         {top ?? <TopBar title={title} left={!isTab && <BackButton />} right={isTab ? <Bell /> : right} />}
         <OfflineBanner source={source} />
-        {children}
+        <Deferred>{children}</Deferred>
       </View>
     </KeyboardAvoidingView>
   );

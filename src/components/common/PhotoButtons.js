@@ -19,7 +19,7 @@ export function PhotoButtons({ picker }) {
             label={t(`common.photoFrom.${source}`)}
             busy={picker.busy && picker.input === source}
             onPress={() => picker.run(source)}
-            share={1}
+            flex={1}
           />
         ))}
       </Row>

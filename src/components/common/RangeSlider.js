@@ -10,7 +10,7 @@ export function RangeSlider({ label, range: { min, max }, value, onChange, forma
   return (
     <Column>
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={shown}

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackPress } from '../../hooks/useBackPress.js';
 import { useIsSettling } from '../../hooks/useIsSettling.js';
 import { colors, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Body, Footer } from './Page.js';
@@ -35,6 +36,9 @@ export function Sheet({ title, label = title, footer, onClose, view, children })
   const sheet = useRef(null);
   const isSettling = useIsSettling();
   const [room, setRoom] = useState(0);
+  useBackPress(onClose);
+  // A keyboard that is already up would lie over the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   const leave = onClose ?? (() => navigation.isFocused() && navigation.goBack());
 
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useBackPress } from '../../hooks/useBackPress.js';
 import { colors, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Column, Row } from './layout.js';
 import { Motion } from './Motion.js';
@@ -47,6 +48,7 @@ export function Question({ title, hint }) {
 
 /** One question a step, with the way onward pinned under it. `step` counts from 0. */
 export function Wizard({ title, hint, footer, children, ...position }) {
+  useBackPress(position.onBack);
   return (
     <Page top={<WizardTop {...position} />}>
       <Body key={position.step}>

@@ -12,10 +12,10 @@ import { OfferCard } from './OfferCard.js';
 const BEST_FEW = { sort: 'best', limit: 4 };
 const PEEK_PX = 24;
 
-export const SuggestedRow = memo(function SuggestedRow({ isHeld }) {
+export const SuggestedRow = memo(function SuggestedRow({ isSteady }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { jobs } = useSteadyJobs(useMatchedJobs(BEST_FEW).rows, { isHeld });
+  const { jobs } = useSteadyJobs(useMatchedJobs(BEST_FEW).rows, { isSteady });
   const [width, onLayout] = useWidth(360);
   if (jobs.length === 0) return null;
 

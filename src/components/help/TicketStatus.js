@@ -1,7 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../context/runtime.js';
-import { useMe } from '../../hooks/useMe.js';
-import { Button } from '../common/Button.js';
 import { Row } from '../common/layout.js';
 import { Pill } from '../common/Pill.js';
 
@@ -23,14 +20,5 @@ export function TicketStatus({ ticket: { status, urgent } }) {
       {urgent && <Pill tone="danger" icon="flash" label={t('help.urgent')} />}
       <Pill tone={STATUS_TONES[status]} label={t(`help.status.${status}`)} />
     </Row>
-  );
-}
-
-export function CallSupport() {
-  const { t } = useTranslation();
-  const { dialler } = useDevice();
-  const { supportPhone } = useMe();
-  return (
-    <Button look="danger" icon="call" label={t('help.call')} onPress={() => dialler.call(supportPhone)} />
   );
 }

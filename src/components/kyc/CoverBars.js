@@ -60,6 +60,7 @@ export function CoverBars({ photo, bars, onChange }) {
         <GestureDetector key={index} gesture={drag(index, moved)}>
           <View
             role="img"
+            accessible
             aria-label={t('kyc.bar', { number: index + 1 })}
             style={[
               styles.bar,
@@ -79,6 +80,7 @@ export function CoverBars({ photo, bars, onChange }) {
         <GestureDetector key={index} gesture={drag(index, resized)}>
           <View
             role="img"
+            accessible
             aria-label={t('kyc.barCorner', { number: index + 1 })}
             style={[styles.corner, { left: (bar.x + bar.width) * width, top: (bar.y + bar.height) * height }]}
           >

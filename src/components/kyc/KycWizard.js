@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readIdLast4 } from '../../../rules/identity.js';
@@ -68,7 +67,6 @@ export function KycWizard({ onLeave }) {
     onFinish: send,
   });
   const back = step > 0 ? () => setStep(step - 1) : onLeave;
-  usePreventRemove(step > 0, back);
 
   return (
     <Wizard

@@ -30,7 +30,12 @@ function Bars({ period, days, span: { gap, tick } }) {
   const most = Math.max(1, ...days.map((day) => day.amount));
   const spoken = days.map(({ day, amount }) => `${shortDateText(day)} ${formatPaise(amount)}`);
   return (
-    <View role="img" aria-label={[period.label, ...spoken].join(', ')} style={[styles.bars, { gap }]}>
+    <View
+      role="img"
+      accessible
+      aria-label={[period.label, ...spoken].join(', ')}
+      style={[styles.bars, { gap }]}
+    >
       {Array.from({ length: (period.to - period.from) / DAY_MS }, (_, index) => {
         const dayStart = toMs(period.from) + index * DAY_MS;
         const amount = days.find(({ day }) => toMs(day) === dayStart)?.amount ?? 0;

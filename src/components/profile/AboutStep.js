@@ -34,7 +34,7 @@ function BirthDate({ birth, onChange, error }) {
           value={birth.day}
           onChangeText={(text) => type('day', text, month)}
           inputMode="numeric"
-          share={2}
+          flex={2}
         />
         <Field
           ref={month}
@@ -43,7 +43,7 @@ function BirthDate({ birth, onChange, error }) {
           value={birth.month}
           onChangeText={(text) => type('month', text, year)}
           inputMode="numeric"
-          share={2}
+          flex={2}
         />
         <Field
           ref={year}
@@ -52,7 +52,7 @@ function BirthDate({ birth, onChange, error }) {
           value={birth.year}
           onChangeText={(text) => type('year', text)}
           inputMode="numeric"
-          share={3}
+          flex={3}
         />
       </Row>
       <FieldError text={error} />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocating } from '../../hooks/usePermissions.js';
 import { Button } from '../common/Button.js';
@@ -6,7 +5,7 @@ import { ChipChoice } from '../common/Chip.js';
 import { FailureNotice } from '../common/Notice.js';
 import { AreaPicker } from './AreaPicker.js';
 
-// There is no place search, so these bring the map near for someone without GPS.
+// There is no place search, so these put the pin near for someone without GPS.
 const CITIES = {
   bengaluru: { lat: 12.95, lng: 77.61 },
   delhi: { lat: 28.61, lng: 77.21 },
@@ -21,7 +20,7 @@ const CITIES = {
 
 export function AreaStep({ form: { home, radiusKm }, change }) {
   const { t } = useTranslation();
-  const [city, setCity] = useState('bengaluru');
+  const city = Object.keys(CITIES).find((name) => CITIES[name].lat === home?.lat);
   const locating = useLocating((point) => change({ home: point }));
   return (
     <>
@@ -33,17 +32,17 @@ export function AreaStep({ form: { home, radiusKm }, change }) {
         onPress={locating.run}
       />
       <FailureNotice of={locating} />
-      {!home && (
+      {(!home || city) && (
         <ChipChoice
           scrolls
           options={Object.keys(CITIES).map((value) => ({ value, label: t(`area.city.${value}`) }))}
           value={city}
-          onChange={setCity}
+          onChange={(name) => change({ home: CITIES[name] })}
         />
       )}
       <AreaPicker
         point={home}
-        around={CITIES[city]}
+        around={CITIES.bengaluru}
         radiusKm={radiusKm}
         onPoint={(point) => change({ home: point })}
         onRadius={(km) => change({ radiusKm: km })}

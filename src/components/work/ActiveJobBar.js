@@ -1,25 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SECOND_MS, toMs } from '../../../rules/indianTime.js';
 import { isActive, isRunning } from '../../../rules/jobSteps.js';
 import { useMyJobs } from '../../hooks/useJobs.js';
-import { useNow } from '../../hooks/useNow.js';
 import { colors, space, TOUCH_SIZE } from '../../styles/theme.js';
-import { skillName, stopwatchText } from '../../utils/figures.js';
+import { skillName } from '../../utils/figures.js';
 import { Icon } from '../common/Icon.js';
 import { Touch } from '../common/Touch.js';
 import { Txt } from '../common/Txt.js';
 import { STAGE_LOOKS } from './jobStage.js';
-
-/** The only thing that redraws each second. */
-export function Stopwatch({ since, ...text }) {
-  return (
-    <Txt role="timer" bold color={colors.onNavy} style={styles.digits} {...text}>
-      {stopwatchText(useNow(SECOND_MS) - toMs(since))}
-    </Txt>
-  );
-}
+import { Stopwatch } from './Stopwatch.js';
 
 export function ActiveJobBar() {
   const { t } = useTranslation();
@@ -50,5 +40,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     backgroundColor: colors.money,
   },
-  digits: { fontVariant: ['tabular-nums'] },
 });

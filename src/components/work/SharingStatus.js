@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLocationPermission } from '../../hooks/usePermissions.js';
-import { useSharing } from '../../hooks/useTrip.js';
+import { useLocationSharing } from '../../hooks/useTrip.js';
 import { Notice } from '../common/Notice.js';
 import { Pill } from '../common/Pill.js';
 
@@ -8,7 +8,7 @@ export const blocksTravel = (status) => ['denied', 'approximate', 'off'].include
 
 export function SharingPill({ jobId }) {
   const { t } = useTranslation();
-  return useSharing(jobId).isSharing ? (
+  return useLocationSharing(jobId).isSharing ? (
     <Pill tone="money" icon="radio" label={t('trip.sharing')} />
   ) : (
     <Pill tone="quiet" icon="eye-off" label={t('trip.notSharing')} />

@@ -18,7 +18,7 @@ import { Body, Footer } from '../common/Page.js';
 import { Caption, Txt } from '../common/Txt.js';
 import { CustomerCard } from './CustomerCard.js';
 import { StepTrack } from './StepTrack.js';
-import { CancelLink } from './TravelStage.js';
+import { CancelLink } from './CancelLink.js';
 
 export function StartCodeStage({ job }) {
   const { t } = useTranslation();

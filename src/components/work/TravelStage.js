@@ -6,14 +6,15 @@ import { useArrival, useSettingOut } from '../../hooks/useJobs.js';
 import { useMe, usePreferenceChange } from '../../hooks/useMe.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useBackgroundPermission, useLocationPermission } from '../../hooks/usePermissions.js';
-import { colors } from '../../styles/theme.js';
+import { useLocationSharing } from '../../hooks/useTrip.js';
 import { whenText } from '../../utils/dates.js';
 import { firstName } from '../../utils/figures.js';
-import { Button, LinkButton } from '../common/Button.js';
+import { Button } from '../common/Button.js';
 import { ChipChoice } from '../common/Chip.js';
 import { FailureNotice, Notice } from '../common/Notice.js';
 import { Body, Footer } from '../common/Page.js';
 import { Caption } from '../common/Txt.js';
+import { CancelLink } from './CancelLink.js';
 import { CustomerCard } from './CustomerCard.js';
 import { JobSummary } from './JobSummary.js';
 import { blocksTravel, LocationNotice } from './SharingStatus.js';
@@ -103,20 +104,10 @@ function Arrive({ job, isBlocked }) {
   );
 }
 
-export function CancelLink({ job }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <LinkButton
-      label={t('cancel.open')}
-      color={colors.danger}
-      onPress={() => navigation.navigate('CancelJob', { job })}
-    />
-  );
-}
-
 export function TravelStage({ job }) {
   const isBlocked = blocksTravel(useLocationPermission().status);
+  const { t } = useTranslation();
+  const { wasStopped, shareAgain } = useLocationSharing(job.id);
   const NextStep = job.status === 'awarded' ? SetOut : Arrive;
   return (
     <>
@@ -129,6 +120,12 @@ export function TravelStage({ job }) {
       </Body>
       <Footer>
         <LocationNotice />
+        {wasStopped && (
+          <Notice
+            text={t('trip.sharingStopped')}
+            action={{ label: t('trip.shareAgain'), onPress: shareAgain }}
+          />
+        )}
         <NextStep job={job} isBlocked={isBlocked} />
       </Footer>
     </>

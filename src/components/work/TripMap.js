@@ -22,7 +22,7 @@ const TURN_ICONS = {
   roundabout: 'roundabout-left',
   arrive: 'flag',
 };
-const UNDER_TURN = { top: 70, bottom: 0 };
+const UNDER_TURN = { top: 96, bottom: 0 };
 
 function NextTurn({ turn: { turn, inMeters, instruction } }) {
   return (

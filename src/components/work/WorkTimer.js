@@ -10,7 +10,7 @@ import { rateText } from '../../utils/figures.js';
 import { FigureStrip, Hero } from '../common/Hero.js';
 import { Column } from '../common/layout.js';
 import { Caption } from '../common/Txt.js';
-import { Stopwatch } from './ActiveJobBar.js';
+import { Stopwatch } from './Stopwatch.js';
 
 const RING = { cx: 50, cy: 50, r: 47, fill: 'none', strokeWidth: 5.5 };
 const RING_LENGTH = 2 * Math.PI * RING.r;

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../../rules/indianTime.js';
 import { capReachedAt, MOST_OVERTIME_HOURS, OVERTIME_WARNING_MS } from '../../../rules/jobSteps.js';
 import { capHours } from '../../../rules/pay.js';
 import { useMinutesWorked } from '../../hooks/useNow.js';
-import { useSharing } from '../../hooks/useTrip.js';
+import { useLocationSharing } from '../../hooks/useTrip.js';
 import { timeText } from '../../utils/dates.js';
 import { firstName } from '../../utils/figures.js';
 import { Button } from '../common/Button.js';
@@ -46,7 +46,7 @@ function OvertimeNotice({ job }) {
 export function WorkingStage({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { wasStopped, shareAgain } = useSharing(job.id);
+  const { wasStopped, shareAgain } = useLocationSharing(job.id);
   return (
     <>
       <Body>

@@ -79,14 +79,13 @@ export const BidCard = memo(function BidCard({ bid }) {
   ];
   return (
     <View style={styles.bid}>
-      {' '}
       <JobCard
         job={bid.job}
         rate={bid.rate}
         pills={pills}
         onPress={() => navigation.navigate(opens, { jobId: bid.jobId })}
       />
-      {bid.status === 'pending' && <Withdraw bid={bid} />}{' '}
+      {bid.status === 'pending' && <Withdraw bid={bid} />}
     </View>
   );
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roundedKm } from '../../../rules/geo.js';
 import { DAY_MS, toMs } from '../../../rules/indianTime.js';
@@ -39,10 +40,13 @@ function NothingHere({ tab }) {
   );
 }
 
-function WeekAhead({ jobs }) {
+function WeekAhead({ source }) {
   const { t } = useTranslation();
   const weekEnds = useToday() + 8 * DAY_MS;
-  const booked = jobs.filter((job) => toMs(job.startAt) < weekEnds);
+  const booked = source.rows.filter((job) => toMs(job.startAt) < weekEnds);
+  useEffect(() => {
+    if (booked.length === source.rows.length && !source.error) source.loadMore();
+  });
   const waiting = useBids().rows.filter((bid) => bid.status === 'pending');
   return (
     <Hero>
@@ -71,7 +75,7 @@ export function WonJobList({ tab }) {
   return (
     <PagedList
       source={source}
-      header={isUpcoming && source.rows.length > 0 && <WeekAhead jobs={source.rows} />}
+      header={isUpcoming && source.rows.length > 0 && <WeekAhead source={source} />}
       empty={<NothingHere tab={tab} />}
       renderItem={({ item, index }) => (
         <Motion order={index}>

@@ -75,6 +75,7 @@ export default {
     unexpected: 'That did not work.',
     rate_unreadable: 'Type the rate in whole rupees, like 200.',
     location_denied: 'Kaampaas needs your precise location for this.',
+    location_off: "The phone's location is switched off.",
     no_fix: 'The phone cannot find where you are. Step into the open.',
     camera_denied: 'Kaampaas is not allowed to use the camera.',
     passkey_failed: 'This phone could not use a passkey. The SMS code still works.',

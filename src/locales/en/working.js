@@ -41,6 +41,8 @@ export default {
     customerCanConfirm:
       'Wrong pin, or no signal? {{name}} can confirm your arrival and start the job from their app.',
     sharing: 'Sharing live',
+    shareAgain: 'Share it again',
+    sharingStopped: 'Your location is no longer being shared.',
     notSharing: 'Not sharing',
     location: {
       denied: 'Allow location, so the customer can see you coming.',

@@ -32,6 +32,8 @@ export default {
     arrived: 'पहुँच गए',
     customerCanConfirm: 'पिन गलत है या सिग्नल नहीं? {{name}} अपने ऐप से काम शुरू कर सकते हैं।',
     sharing: 'लोकेशन चालू',
+    shareAgain: 'फिर चालू करें',
+    sharingStopped: 'आपकी लोकेशन अब नहीं जा रही।',
     notSharing: 'लोकेशन बंद',
     location: {
       denied: 'लोकेशन की इजाज़त दें, ताकि ग्राहक आपको आते देख सकें।',

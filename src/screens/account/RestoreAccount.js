@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { FailureNotice } from '../../components/common/Notice.js';
+import { PendingDeletion } from '../../components/profile/PendingDeletion.js';
 import { useMe, useRestore } from '../../hooks/useMe.js';
 import { useSignOut } from '../../hooks/useSignIn.js';
 import { dateText } from '../../utils/dates.js';
-import { PendingDeletion } from './Farewell.js';
 
 export function RestoreAccount() {
   const { t } = useTranslation();

@@ -60,7 +60,7 @@ function BadgeDetails({ badge, navigation }) {
   const nearby = countJobs(useJobOverview()?.counts ?? [], { skillId });
   const sharing = useCertificateSharing();
   const withdrawal = useCertificateWithdrawal();
-  const isHeld = badge.level !== 'none';
+  const isEarned = badge.level !== 'none';
   const seeJobs = () => navigation.popTo('Tabs', { screen: 'Home', params: { skillId } });
 
   return (
@@ -73,7 +73,7 @@ function BadgeDetails({ badge, navigation }) {
           <Hairline />
           <BadgeLadder badge={badge} />
         </Card>
-        <Notice icon="eye-outline" text={isHeld ? t('badges.seenOnBids') : t('badges.willBeSeen')} />
+        <Notice icon="eye-outline" text={isEarned ? t('badges.seenOnBids') : t('badges.willBeSeen')} />
         {badge.certificateUrl && (
           <Notice
             tone="link"
@@ -101,20 +101,20 @@ function BadgeDetails({ badge, navigation }) {
         <FailureNotice of={sharing} />
         <FailureNotice of={withdrawal} />
         <Row>
-          {isHeld && (
+          {isEarned && (
             <Button
               look="plain"
               icon="share-social"
               label={t('common.share')}
               busy={sharing.busy}
               onPress={() => sharing.run(badge)}
-              share={1}
+              flex={1}
             />
           )}
           <Button
             label={nearby > 0 ? t('badges.seeJobs', { count: nearby }) : t('myJobs.find')}
             onPress={seeJobs}
-            share={2}
+            flex={2}
           />
         </Row>
       </Footer>

@@ -44,11 +44,11 @@ export function BadgeEarned({ navigation, route }) {
 
   const footer = (
     <Row>
-      <Button look="plain" label={t('common.done')} onPress={navigation.goBack} share={1} />
+      <Button look="plain" label={t('common.done')} onPress={navigation.goBack} flex={1} />
       <Button
         label={t('badges.seeBadge')}
         onPress={() => navigation.replace('Badge', { skillId })}
-        share={2}
+        flex={2}
       />
     </Row>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '../../components/common/Card.js';
@@ -31,8 +31,10 @@ export function Home({ navigation, route }) {
 
   const overview = useJobOverview();
   const source = useMatchedJobs({ sort: 'nearest', skillId, day });
-  const { isHeld, handlers, letGo, showTop } = useListHold();
-  const { jobs, waiting } = useSteadyJobs(source.rows, { isHeld, listKey: `${skillId} ${day}` });
+  const { isSteady, handlers, letGo, showTop } = useListHold();
+  const { jobs, waiting } = useSteadyJobs(source.rows, { isSteady, listKey: `${skillId} ${day}` });
+  // A tapped chip answers at once, and its cards follow.
+  const listed = useDeferredValue(jobs);
   const filtering = { filters: { skillId, day }, counts: overview?.counts, onChange: navigation.setParams };
   const isFiltered = Boolean(skillId || day);
 
@@ -68,7 +70,7 @@ export function Home({ navigation, route }) {
           text={overview?.total ? t('home.waiting', { count: overview.total }) : t('home.goOnline')}
         />
       )}
-      <SuggestedRow isHeld={isHeld} />
+      <SuggestedRow isSteady={isSteady} />
       {(jobs.length > 0 || isFiltered) && (
         <>
           <SectionTitle
@@ -91,10 +93,14 @@ export function Home({ navigation, route }) {
       <View style={styles.fill}>
         <PagedList
           source={source}
-          rows={jobs}
+          rows={listed}
           renderItem={renderOffer}
           header={header}
-          empty={<NoJobs overview={overview} onClearFilters={isFiltered && clearFilters} />}
+          empty={
+            jobs.length === 0 ? (
+              <NoJobs overview={overview} onClearFilters={isFiltered && clearFilters} />
+            ) : null
+          }
           footer={<Openings openings={overview?.openings} onApplied={showTop} />}
           {...handlers}
         />

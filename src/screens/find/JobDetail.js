@@ -43,12 +43,12 @@ function OfferActions({ job, bidding, onBid }) {
     <>
       <FailureNotice of={bidding} />
       <Row>
-        <Button look="plain" label={t('bid.open')} onPress={onBid} share={1} />
+        <Button look="plain" label={t('bid.open')} onPress={onBid} flex={1} />
         <Button
           label={t('bid.accept', { rate: rateText(job.offeredRate) })}
           busy={bidding.busy}
           onPress={() => bidding.run({ rate: job.offeredRate })}
-          share={2}
+          flex={2}
         />
       </Row>
     </>

@@ -15,8 +15,8 @@ export function Suggestions({ navigation }) {
   const { t } = useTranslation();
   const overview = useJobOverview();
   const source = useMatchedJobs({ sort: 'best' });
-  const { isHeld, handlers, showTop } = useListHold();
-  const { jobs } = useSteadyJobs(source.rows, { isHeld });
+  const { isSteady, handlers, showTop } = useListHold();
+  const { jobs } = useSteadyJobs(source.rows, { isSteady });
   const explain = {
     label: t('explainers.suggestions.title'),
     onPress: () => navigation.navigate('Explainer', { topic: 'suggestions' }),

@@ -14,7 +14,7 @@ import { Placeholder } from '../../components/common/Placeholder.js';
 import { Caption, Txt } from '../../components/common/Txt.js';
 import { useMarkAllRead, useNotifications, useUnreadCount } from '../../hooks/useNotifications.js';
 import { useToday } from '../../hooks/useNow.js';
-import { useOpenTarget } from '../../hooks/useOpening.js';
+import { useOpenTarget } from '../../hooks/useTargets.js';
 import { colors, radii, space } from '../../styles/theme.js';
 import { dayText, startsDay, timeText } from '../../utils/dates.js';
 import { notificationText, targetOf } from '../../utils/notificationText.js';

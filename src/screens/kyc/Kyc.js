@@ -51,12 +51,12 @@ export function Kyc({ navigation, route }) {
       <Footer>
         {maySubmit ? (
           <Row>
-            <Button look="plain" label={t('common.later')} onPress={leave} share={1} />
+            <Button look="plain" label={t('common.later')} onPress={leave} flex={1} />
             <Button
               label={t(`kyc.status.${kycStatus}.action`)}
               onward
               onPress={() => setIsFilling(true)}
-              share={2}
+              flex={2}
             />
           </Row>
         ) : (

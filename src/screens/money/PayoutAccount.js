@@ -13,6 +13,7 @@ import {
   BLANK_ACCOUNT,
 } from '../../components/money/AccountFields.js';
 import { SmsCodeEntry } from '../../components/signIn/SmsCodeEntry.js';
+import { useBackPress } from '../../hooks/useBackPress.js';
 import { useMe, usePayoutAccountChange } from '../../hooks/useMe.js';
 import { useCodeRequest } from '../../hooks/useSignIn.js';
 import { useSteps } from '../../hooks/useSteps.js';
@@ -37,6 +38,8 @@ export function PayoutAccount({ navigation }) {
       navigation.goBack();
     },
   });
+
+  useBackPress(sent && (() => setSent(null)));
 
   if (sent) {
     return (

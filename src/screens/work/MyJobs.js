@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Deferred } from '../../components/common/Deferred.js';
 import { Page } from '../../components/common/Page.js';
 import { Touch } from '../../components/common/Touch.js';
 import { Txt } from '../../components/common/Txt.js';
 import { BidList, WonJobList } from '../../components/work/myJobLists.js';
+import { usePages } from '../../hooks/useServerData.js';
 import { colors, space, TOUCH_SIZE } from '../../styles/theme.js';
 
 const TABS = ['upcoming', 'active', 'bids', 'history'];
@@ -11,12 +13,9 @@ const TABS = ['upcoming', 'active', 'bids', 'history'];
 export function MyJobs({ navigation, route }) {
   const { t } = useTranslation();
   const shown = route.params?.tab ?? 'upcoming';
+  const source = usePages((queries) => (shown === 'bids' ? queries.bids() : queries.myJobs(shown)));
   return (
-    <Page
-      isTab
-      title={t('tabs.MyJobs')}
-      source={{ queryKey: shown === 'bids' ? ['bids'] : ['myJobs', shown] }}
-    >
+    <Page isTab title={t('tabs.MyJobs')} source={source}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map((tab) => (
           <Touch
@@ -32,7 +31,7 @@ export function MyJobs({ navigation, route }) {
           </Touch>
         ))}
       </View>
-      {shown === 'bids' ? <BidList /> : <WonJobList key={shown} tab={shown} />}
+      <Deferred key={shown}>{shown === 'bids' ? <BidList /> : <WonJobList tab={shown} />}</Deferred>
     </Page>
   );
 }

@@ -49,16 +49,13 @@ export function StreetMap({
   interactive = true,
   onPinPress,
   onPress,
-  onCenterChange,
 }) {
   const map = useRef(null);
-  const touchedSinceFit = useRef(false);
   const [isReady, setReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
 
   const fit = useEffectEvent(() => {
     const { southWest, northEast } = viewCorners(view);
-    touchedSinceFit.current = false;
     map.current.fitToCoordinates([southWest, northEast].map(toCoordinate), {
       edgePadding: marginAround(view),
       animated: false,
@@ -75,9 +72,6 @@ export function StreetMap({
     <View
       style={[styles.frame, !interactive && styles.untouchable, style]}
       onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width > 0 && layout.height > 0)}
-      onTouchStart={() => {
-        touchedSinceFit.current = true;
-      }}
     >
       <MapView
         ref={map}
@@ -98,10 +92,6 @@ export function StreetMap({
         onMapReady={() => setReady(true)}
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== 'marker-press') onPress?.(toPoint(nativeEvent.coordinate));
-        }}
-        onRegionChangeComplete={(region, { isGesture }) => {
-          // Only Google's map tells a gesture from our own fitting.
-          if (isGesture || touchedSinceFit.current) onCenterChange?.(toPoint(region));
         }}
       >
         {circles?.map((circle, index) => (

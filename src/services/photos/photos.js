@@ -12,19 +12,20 @@ const originals = new Map();
 
 const removeFile = (uri) => erase(new File(uri));
 
+/** Moves the picker's own copy, never the gallery's file, to where it will be erased in time. */
+async function takeOver(photo, subject) {
+  if (!photo) return null;
+  const picked = new File(photo.uri);
+  const ours = fileIn(subject === 'portrait' ? FOLDERS.photos : FOLDERS.cards, picked.name);
+  await picked.move(ours);
+  return { ...photo, uri: ours.uri };
+}
+
 export const photos = {
   requestCameraPermission,
-  pending: pendingPhoto,
-
-  async pick({ source, subject }) {
-    const photo = await (source === 'camera' ? pickFromCamera(subject) : pickFromGallery());
-    if (!photo || subject === 'portrait') return photo;
-    // The picker hands over its own copy, never the gallery's file.
-    const picked = new File(photo.uri);
-    const card = fileIn(FOLDERS.cards, picked.name);
-    await picked.move(card);
-    return { ...photo, uri: card.uri };
-  },
+  pending: async (subject) => takeOver(await pendingPhoto(), subject),
+  pick: async ({ source, subject }) =>
+    takeOver(await (source === 'camera' ? pickFromCamera(subject) : pickFromGallery()), subject),
 
   async compress(photo) {
     const { base64, width, height } = await smallJpeg(photo.uri, removeFile);

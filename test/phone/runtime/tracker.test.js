@@ -29,7 +29,7 @@ test.each([{ status: 'arrived' }, { status: 'in_progress', actualEnd: '2027-01-0
     const phone = await startOnFakes(withJob(job));
     await walk(phone, 60);
     expect(phone.socket.sent).toEqual([]);
-    expect(phone.device.location.startTracking).not.toHaveBeenCalled();
+    expect(phone.device.location.startTracking).toHaveBeenCalledTimes(job.actualEnd ? 0 : 1);
   },
 );
 

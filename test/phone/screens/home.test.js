@@ -69,6 +69,33 @@ test("with the app behind, an alert goes to the phone's shade, unless its kind i
   ]);
 });
 
+test.each([
+  ['granted', 1],
+  ['denied', 0],
+])('with notifications %s, an award in the pocket is acknowledged %i times', async (permission, times) => {
+  const { pushChannel, device, server } = await openApp({ 'POST /notifications/received': { ok: true } });
+  device.notifications.permission.mockResolvedValue(permission);
+  AppState.currentState = 'background';
+  pushChannel.push({ ...JOB_ALERT, type: 'job_awarded' });
+  await pass(100);
+  expect(server.requests.filter(({ line }) => line === 'POST /notifications/received')).toHaveLength(times);
+});
+
+test('on data slower than the jobs come, the list still keeps up', async () => {
+  const { server, socket } = await openApp();
+  let jobs = [OFFER];
+  server.replies['GET /jobs/matched'] = () =>
+    new Promise((resolve) => setTimeout(resolve, 3000, matched(jobs)));
+  for (let posted = 2; posted <= 6; posted++) {
+    jobs = [...jobs, { ...OFFER, id: `job-${posted}` }];
+    socket.emit('job:new', {});
+    await pass(2000);
+  }
+  expect(screen.getByText(/^All [3-6]$/)).toBeOnTheScreen();
+  await pass(7000);
+  expect(screen.getByText('All 6')).toBeOnTheScreen();
+});
+
 test('a failed list is an error with Retry, never an empty list', async () => {
   const { server } = await openApp({ 'GET /jobs/matched': refusal(500, 'server_error') });
   expect(screen.queryByText('No jobs nearby right now')).toBeNull();
