@@ -1,3 +1,5 @@
+import { isActive } from './jobSteps.js';
+
 export const TICKET_CATEGORIES = ['payment', 'job', 'safety', 'kyc', 'reliability', 'other'];
 
 /** In code points. */
@@ -14,3 +16,5 @@ export const TICKET_CAUSES = {
     text: "The customer's payment for this job has not come in 48 hours.",
   },
 };
+
+export const isUrgent = (category, job) => category === 'safety' || Boolean(job && isActive(job));

@@ -69,7 +69,10 @@ export const WORKER_REFUSALS = {
 
   payout_below_minimum: [409, 'The minimum payout is {{minimum, paise}}.'],
   payout_under_way: [409, 'A payout is already on its way.'],
-  payout_refused: [409, 'The bank refused the payout: {{reason}}. The money is back in your balance.'],
+  payout_refused: [
+    409,
+    'The bank refused the payout: {{reason, reason}}. The money is back in your balance.',
+  ],
 
   badge_not_held: [409, 'You can share a certificate once you hold this badge.'],
   ticket_closed: [409, 'This ticket is closed. Open a new one.'],
@@ -77,4 +80,15 @@ export const WORKER_REFUSALS = {
   delete_word_wrong: [400, 'Type DELETE to confirm.'],
   deletion_blocked: [409, 'You cannot delete your account while a job is active.'],
   deletion_pending: [403, 'This account is being deleted. Restore it to go on.'],
+};
+
+/** A bank or the back office may give one of these codes as its reason, and the worker reads it in their language. */
+export const COMMON_REASONS = {
+  bank_unavailable: 'Your bank is not responding',
+  account_closed: 'The account is closed',
+  account_invalid: 'The account details are wrong',
+  limit_reached: "The account's limit has been reached",
+  card_unreadable: 'The card cannot be read. Take its photo again in good light.',
+  details_differ: 'The name or birth date is not the same as on the card.',
+  selfie_unclear: 'Your face is not clear in the selfie.',
 };

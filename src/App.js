@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BannerHost } from './components/alerts/BannerHost.js';
 import { CrashBoundary } from './components/common/CrashBoundary.js';
 import { ICON_FONTS } from './components/common/Icon.js';
+import { TapShield } from './components/common/TapShield.js';
 import { RuntimeContext, useStoreField } from './context/runtime.js';
 import { SessionGate } from './navigation/SessionGate.js';
 
@@ -34,6 +35,7 @@ export function App({ runtime }) {
             <CrashBoundary>
               <SessionGate />
               <BannerHost />
+              <TapShield />
             </CrashBoundary>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -20,7 +20,7 @@ export function createBankStandIn(db, memory) {
       const behaviour = await mode();
       const result =
         behaviour === 'refuse'
-          ? { status: 'refused', reason: 'Beneficiary bank is not responding' }
+          ? { status: 'refused', reason: 'bank_unavailable' }
           : { status: 'paid', reference: `7${randomDigits(11)}` };
       await db.run(sql`
         insert into dev.transfers (payout_id, amount, result) values (${payoutId}, ${amount}, ${result})
@@ -30,7 +30,7 @@ export function createBankStandIn(db, memory) {
     },
     async reverse(payoutId) {
       await db.run(sql`
-        update dev.transfers set result = ${{ status: 'reversed', reason: 'Account is closed' }}
+        update dev.transfers set result = ${{ status: 'reversed', reason: 'account_closed' }}
         where payout_id = ${payoutId} and result->>'status' = 'paid'`);
       return lookUp(payoutId);
     },

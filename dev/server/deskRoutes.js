@@ -7,8 +7,6 @@ import { describeWorker } from '../../server/workers/me.js';
 import { postJobNear } from '../town/jobBoard.js';
 import { TEST_LOGINS } from '../town/people.js';
 
-const BLURRED_CARD = 'The photo of the card is blurred. Take it again in good light.';
-
 /** The worker signed in beside the desk, and the job that is most in hand. */
 async function whoIsAtTheDesk(ctx, token) {
   const session = await checkSession(ctx, token).catch(() => null);
@@ -22,7 +20,7 @@ const ACTIONS = {
   asCustomer: (server, { job }, { action, ...body }) =>
     server.partner.post(`/partner/jobs/${job.id}/${action}`, body),
   decideKyc: (server, { worker }, { status }) =>
-    server.office.post(`/office/kyc/${worker.id}`, { status, reason: BLURRED_CARD }),
+    server.office.post(`/office/kyc/${worker.id}`, { status, reason: 'card_unreadable' }),
   setPaused: (server, desk, { on }) => server.memory.set('paused', on),
   setRivalWins: (server, desk, { on }) => server.memory.set('rivalWins', on),
 };

@@ -43,7 +43,7 @@ async function seed(ctx) {
   await submitKyc(ctx, meenaId, await sampleKyc());
   await decideKyc(ctx, meenaId, {
     status: 'rejected',
-    reason: 'The name on the card cannot be read. Take the photo again in good light.',
+    reason: 'card_unreadable',
   });
 }
 

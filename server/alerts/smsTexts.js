@@ -1,11 +1,14 @@
-import { indianParts } from '../../rules/indianTime.js';
 import { skillById } from '../../rules/skills.js';
 
-function jobLine({ skillId, startAt }, language) {
-  const { day, month, hour, minute } = indianParts(startAt);
-  const time = `${hour % 12 || 12}:${String(minute).padStart(2, '0')} ${hour < 12 ? 'AM' : 'PM'}`;
-  return `${skillById(skillId).names[language]}, ${day}/${month} ${time}`;
-}
+const WHEN = { timeZone: 'Asia/Kolkata', day: 'numeric', month: 'long', hour: 'numeric', minute: '2-digit' };
+const DATE_FORMATS = {
+  en: new Intl.DateTimeFormat('en-IN', WHEN),
+  hi: new Intl.DateTimeFormat('hi-IN', { ...WHEN, dayPeriod: 'long' }),
+};
+
+// A narrow space would turn an English SMS into a Unicode one, at twice the length.
+const jobLine = ({ skillId, startAt }, language) =>
+  `${skillById(skillId).names[language]}, ${DATE_FORMATS[language].format(new Date(startAt)).replace(/\s/g, ' ')}`;
 
 const TEXTS = {
   code: {

@@ -1,4 +1,4 @@
-import { WORKER_REFUSALS } from '../../rules/refusals.js';
+import { COMMON_REASONS, WORKER_REFUSALS } from '../../rules/refusals.js';
 import { formatPaise, formatRupees } from '../../rules/rupees.js';
 
 /** Only other programs meet these, so they are not translated. */
@@ -17,7 +17,11 @@ const SERVICE_REFUSALS = {
 };
 
 const REFUSALS = { ...WORKER_REFUSALS, ...SERVICE_REFUSALS };
-const FORMATS = { rupees: formatRupees, paise: formatPaise };
+const FORMATS = {
+  rupees: formatRupees,
+  paise: formatPaise,
+  reason: (reason) => (Object.hasOwn(COMMON_REASONS, reason) ? COMMON_REASONS[reason] : reason),
+};
 
 export class Refusal extends Error {
   constructor(code, params) {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isActive } from '../../rules/jobSteps.js';
-import { TICKET_CAUSES } from '../../rules/messages.js';
+import { isUrgent, TICKET_CAUSES } from '../../rules/messages.js';
 import { notify } from '../alerts/notifications.js';
 import { tellWorker } from '../core/live.js';
 import { found, Refusal } from '../core/refusal.js';
@@ -22,7 +21,7 @@ export const ownTicket = (workerId, ticket) => found(ticket?.workerId === worker
 
 async function open(tx, { id, workerId, category, job, cause = null, text }) {
   const now = tx.clock.now();
-  const urgent = category === 'safety' || Boolean(job && isActive(job));
+  const urgent = isUrgent(category, job);
   const ticket = { id, workerId, category, jobId: job?.id ?? null, urgent, cause, createdAt: now };
   if (!(await insertTicket(tx.db, ticket))) return null;
   await insertTicketMessage(tx.db, {

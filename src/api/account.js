@@ -9,7 +9,7 @@ export const accountCalls = (http) => ({
   verifyCode: (body) => http.post('/auth/verify', body),
   passkeyChallenge: () => http.post('/auth/passkey/options', {}),
   verifyPasskey: (credential) => http.post('/auth/passkey/verify', credential),
-  signOut: () => http.post('/auth/sign-out', {}),
+  revoke: (token) => http.post('/auth/sign-out', {}, { endedToken: token }),
 
   me: () => http.get('/me'),
   saveProfile: (profile) => http.put('/me/profile', profile),
@@ -26,8 +26,7 @@ export const accountCalls = (http) => ({
   removePasskey: (id) => http.delete(`/me/passkeys/${id}`),
 
   allData: () => http.get('/account/data'),
-  // The server signs the phone out before it answers this one.
-  requestDeletion: (confirmation) =>
-    http.post('/account/delete', { confirmation }, { outlivesSession: true }),
+
+  requestDeletion: (confirmation) => http.post('/account/delete', { confirmation }),
   restore: () => http.post('/account/restore', {}),
 });

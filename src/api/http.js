@@ -26,7 +26,7 @@ export function createHttp({ serverUrl, adapter, session, clock, connection, onS
   const http = axios.create({ baseURL: serverUrl, adapter });
 
   http.interceptors.request.use((config) => {
-    const { token } = session.get();
+    const token = config.endedToken ?? session.get().token;
     if (token) config.headers.Authorization = `Bearer ${token}`;
     return Object.assign(config, watchForStall(config), { token, sentAt: Date.now() });
   });
@@ -44,11 +44,11 @@ export function createHttp({ serverUrl, adapter, session, clock, connection, onS
     connection.noteReachable(true);
 
     // A reply that outlives its session must not reach the next worker on this phone.
-    if (config.token !== session.get().token && !config.outlivesSession)
+    if (config.token !== session.get().token && !config.endedToken)
       throw new Failure('signed_out', { status: 401 });
     const { status, data } = response;
     if (status < 400) return data;
-    if (status === 401 && config.token) onSignedOut();
+    if (status === 401 && config.token && !config.endedToken) onSignedOut();
     throw new Failure(data.code, { ...data, status });
   }
 

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { DELETION_GRACE_DAYS } from '../../rules/identity.js';
+import { DAY_MS } from '../../rules/indianTime.js';
 import { useRuntime } from '../context/runtime.js';
 import { useAction } from './useAction.js';
 
@@ -10,10 +13,13 @@ export function useDataDownload() {
 }
 
 export function useDeletion() {
-  const { api, signIn, session } = useRuntime();
-  return useAction(async (confirmation) => {
-    const { purgeAt } = await api.account.requestDeletion(confirmation);
-    session.set({ purgeAt });
+  const { api, signIn, session, clock } = useRuntime();
+  useEffect(() => () => session.get().token && session.set({ purgeAt: null }), [session]);
+  async function remove(confirmation) {
+    // The server signs the phone out before it answers, and its answer may be lost, so the date is set first.
+    session.set({ purgeAt: clock.now() + DELETION_GRACE_DAYS * DAY_MS });
+    await api.account.requestDeletion(confirmation);
     await signIn.end();
-  });
+  }
+  return useAction(remove, { refreshes: ['me'] });
 }

@@ -1,44 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useRuntime } from '../context/runtime.js';
-import { Failure, isRefusal } from '../utils/failure.js';
+import { Failure } from '../utils/failure.js';
 
 /**
- * Something that a tap does. `perform(input, writeId)` gets an id that stays the same while the same input
- * is tried again after no answer, so the server can apply it once. `refreshes` names the queries it outdates.
+ * Something that a tap does. `refreshes` names the queries that it outdates. `onDone` runs even if the
+ * worker has left the screen, so it must not navigate: `useAfter` is for that.
  */
-export function useAction(perform, { refreshes = [], worksOffline = false, onDone, onFail } = {}) {
-  const { connection, queryClient, device } = useRuntime();
+export function useAction(perform, { refreshes = [], worksOffline = false, onDone } = {}) {
+  const { connection, outdate, device } = useRuntime();
   const isRunning = useRef(false);
-  const unanswered = useRef(null);
 
-  const { mutate, reset, isPending, error, data, variables } = useMutation({
+  const { mutate, reset, isPending, isSuccess, error, data, variables } = useMutation({
     mutationFn(input) {
-      if (!worksOffline && !connection.get().online) {
-        connection.check();
-        throw new Failure('offline');
-      }
-      const fingerprint = JSON.stringify(input);
-      if (!unanswered.current || unanswered.current.fingerprint !== fingerprint)
-        unanswered.current = { fingerprint, id: randomUUID() };
-      return perform(input, unanswered.current.id);
+      if (worksOffline || connection.get().online) return perform(input);
+      connection.check();
+      throw new Failure('offline');
     },
-    onSuccess: (result, input) => void onDone?.(result, input),
-    onError(failure, input) {
-      if (!(failure instanceof Failure)) device.crashReports.report(failure);
-      onFail?.(failure, input);
-    },
-    onSettled(result, failure) {
+    onSuccess: (result) => void onDone?.(result),
+    onError: (failure) => failure instanceof Failure || device.crashReports.report(failure),
+    onSettled() {
       isRunning.current = false;
-      if (!failure || isRefusal(failure)) unanswered.current = null;
-      for (const root of refreshes) queryClient.invalidateQueries({ queryKey: [root] });
+      outdate(refreshes);
     },
   });
 
   const run = useCallback(
     (input) => {
-      // A second tap can land before the first has redrawn the button.
       if (isRunning.current) return;
       isRunning.current = true;
       mutate(input);
@@ -46,5 +35,23 @@ export function useAction(perform, { refreshes = [], worksOffline = false, onDon
     [mutate],
   );
 
-  return { run, retry: () => run(variables), reset, busy: isPending, error, result: data, input: variables };
+  return {
+    run,
+    retry: () => run(variables),
+    reset,
+    busy: isPending,
+    isDone: isSuccess,
+    error,
+    result: data,
+    input: variables,
+  };
+}
+
+/** Moves on once `isTime`, but only while this screen is in front, so that a late reply closes no other. */
+export function useAfter(isTime, moveOn) {
+  const isDue = useIsFocused() && Boolean(isTime);
+  const move = useEffectEvent(moveOn);
+  useEffect(() => {
+    if (isDue) move();
+  }, [isDue]);
 }

@@ -28,44 +28,54 @@ export const useUsualRates = (point) =>
 export const useBids = () => usePages((queries) => queries.bids());
 
 function useBidChange(jobId, change, options) {
-  const { api, queryClient, queries } = useRuntime();
-  async function perform(input, id) {
-    const bid = await change(api.matching, input, id);
+  const { queryClient, queries } = useRuntime();
+  async function perform(input) {
+    const bid = await change(input);
+    await queryClient.cancelQueries(queries.offer(jobId));
     const myBid = bid.status === 'pending' ? bid : null;
     queryClient.setQueryData(queries.offer(jobId).queryKey, (offer) => offer && { ...offer, myBid });
   }
   return useAction(perform, { refreshes: ['bids', 'matched', 'offer'], ...options });
 }
 
-export const useBidding = (jobId, options) =>
-  useBidChange(
-    jobId,
-    (matching, bid, id) => {
-      if (bid.rate === null) throw new Failure('rate_unreadable', { status: 400 });
-      return matching.placeBid({ id, jobId, ...bid });
-    },
-    options,
-  );
+export function useBidding(jobId, options) {
+  const { api, writeIds } = useRuntime();
+  async function place(bid) {
+    if (bid.rate === null) throw new Failure('rate_unreadable', { status: 400 });
+    const send = () =>
+      writeIds.sendOnce(`bid ${jobId}`, bid, (id) => api.matching.placeBid({ id, jobId, ...bid }));
+    const placed = await send();
+    // An id kept from a lost reply can name a bid that has since been withdrawn.
+    return placed.status === 'withdrawn' ? send() : placed;
+  }
+  return useBidChange(jobId, place, options);
+}
 
-export const useWithdrawal = (jobId) => useBidChange(jobId, (matching, bidId) => matching.withdrawBid(bidId));
+export const useWithdrawal = (jobId) => useBidChange(jobId, useRuntime().api.matching.withdrawBid);
 
-/** Gives "Not interested": a function that hides a job, offers Undo, and says whether it worked. */
+/** Gives "Not interested": a function that hides a job at once, offers Undo, and says whether it worked. */
 export function useDismissal() {
-  const { api, queryClient, connection, dismissed } = useRuntime();
+  const { api, outdate, connection, dismissed } = useRuntime();
   return useCallback(
     async (jobId) => {
+      function showAs(isHidden) {
+        const others = dismissed.get().jobIds.filter((id) => id !== jobId);
+        dismissed.set({ jobIds: isHidden ? [...others, jobId] : others });
+      }
+
       async function setHidden(isHidden) {
         try {
           if (!connection.get().online) throw new Failure('offline');
+          showAs(isHidden);
           await (isHidden ? api.matching.dismiss(jobId) : api.matching.undismiss(jobId));
+          return true;
         } catch (failure) {
+          showAs(!isHidden);
           showBanner({ type: 'failure', title: failureText(failure) });
           return false;
+        } finally {
+          outdate(['matched']);
         }
-        const others = dismissed.get().jobIds.filter((id) => id !== jobId);
-        dismissed.set({ jobIds: isHidden ? [...others, jobId] : others });
-        queryClient.invalidateQueries({ queryKey: ['matched'] });
-        return true;
       }
 
       const isHidden = await setHidden(true);
@@ -79,6 +89,6 @@ export function useDismissal() {
         });
       return isHidden;
     },
-    [api, queryClient, connection, dismissed],
+    [api, outdate, connection, dismissed],
   );
 }

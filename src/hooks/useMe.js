@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useRuntime } from '../context/runtime.js';
+import { isRefusal } from '../utils/failure.js';
 import { useAction } from './useAction.js';
 import { useRecord } from './useServerData.js';
 
@@ -13,9 +14,13 @@ export const useMe = () => useMeRecord({ refetchOnMount: false }).data;
 
 /** For a call that answers with the worker as they now stand. Matches follow at once. */
 function useWorkerChange(change, options) {
-  const { api, queryClient, queries } = useRuntime();
+  const { api, queryClient, queries, outdate } = useRuntime();
   async function perform(input) {
-    const me = await change(api.account, input);
+    const me = await change(api.account, input).catch((failure) => {
+      // With no answer, the change may have been made all the same.
+      if (!isRefusal(failure)) outdate(['me']);
+      throw failure;
+    });
     await queryClient.cancelQueries(queries.me());
     return queryClient.setQueryData(queries.me().queryKey, me);
   }
@@ -32,8 +37,8 @@ export const usePreferenceChange = () =>
   useWorkerChange((account, preferences) => account.setPreferences(preferences));
 
 /** Runs with the sign-in code that allows the change. */
-export const usePayoutAccountChange = (typed, options) =>
-  useWorkerChange((account, code) => account.setPayoutAccount({ ...typed, code }), options);
+export const usePayoutAccountChange = (typed) =>
+  useWorkerChange((account, code) => account.setPayoutAccount({ ...typed, code }));
 
 export const useRestore = () => useWorkerChange((account) => account.restore(), { refreshes: ['myJobs'] });
 

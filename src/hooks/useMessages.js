@@ -47,16 +47,15 @@ function useOutbox(name, stored, deliver) {
 export const useChatMessages = (jobId) => usePages((queries) => queries.chat(jobId));
 
 export function useChat(jobId) {
-  const { api, queryClient } = useRuntime();
+  const { api, outdate } = useRuntime();
   const list = useChatMessages(jobId);
   const lastHeardId = list.rows.find((message) => message.from === 'customer')?.id;
 
   useEffect(() => {
-    const recount = () =>
-      ['job', 'myJobs'].forEach((root) => queryClient.invalidateQueries({ queryKey: [root] }));
+    const recount = () => outdate(['job', 'myJobs']);
     // If this is lost, the messages only stay counted as unread.
     if (lastHeardId) api.jobs.markChatRead(jobId).then(recount, () => {});
-  }, [api, queryClient, jobId, lastHeardId]);
+  }, [api, outdate, jobId, lastHeardId]);
 
   const deliver = (message) => api.jobs.sendChat({ jobId, ...message }).then(() => list.refetch());
   return { ...list, ...useOutbox(jobId, list.rows, deliver) };
@@ -73,8 +72,9 @@ export function useTicket(ticketId) {
 }
 
 export function useTicketOpening(options) {
-  const { api } = useRuntime();
-  return useAction((ticket, id) => api.support.open({ id, ...ticket }), {
+  const { api, writeIds } = useRuntime();
+  const open = (ticket) => writeIds.sendOnce('ticket', ticket, (id) => api.support.open({ id, ...ticket }));
+  return useAction(open, {
     refreshes: ['tickets'],
     ...options,
   });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useRuntime } from '../context/runtime.js';
 import { invoiceDocument } from '../documents/invoice.js';
 import { statementDocument } from '../documents/statement.js';
@@ -25,11 +27,16 @@ export const useInvoice = (jobId) => useRecord((queries) => queries.invoice(jobI
 
 export const usePayouts = () => usePages((queries) => queries.payouts());
 
+/** One payout, with one id however often it is tried. If its reply is lost, the payout list still tells of it. */
 export function usePayout() {
   const { api } = useRuntime();
-  return useAction((input, id) => api.money.payOut(id), {
+  const [id] = useState(() => randomUUID());
+  const listed = usePayouts().rows.find((payout) => payout.id === id);
+  const request = useAction(() => api.money.payOut(id), {
     refreshes: ['totals', 'invoices', 'invoice', 'payouts'],
   });
+  const isSettled = listed && listed.status !== 'processing';
+  return { request, payout: isSettled || request.error ? listed : request.result };
 }
 
 export function useInvoiceSharing() {

@@ -42,20 +42,12 @@ export function usePasskeySignIn() {
   });
 }
 
-/** Works without signal too: the phone may be about to change hands. */
-export function useSignOut() {
-  const { api, signIn, connection } = useRuntime();
-  async function signOut() {
-    if (connection.get().online) await api.account.signOut().catch(() => {});
-    await signIn.end();
-  }
-  return useAction(signOut, { worksOffline: true });
-}
+export const useSignOut = () => useAction(useRuntime().signIn.signOut, { worksOffline: true });
 
 export const usePasskeys = () => usePages((queries) => queries.passkeys());
 
 /** Its result is false if the worker backed out of the phone's own prompt. */
-export function usePasskeyAdding(options) {
+export function usePasskeyAdding() {
   const { api, device } = useRuntime();
   async function add() {
     const credential = await device.passkeys
@@ -64,7 +56,7 @@ export function usePasskeyAdding(options) {
     if (credential) await api.account.addPasskey(credential);
     return Boolean(credential);
   }
-  return useAction(add, { refreshes: ['passkeys'], ...options });
+  return useAction(add, { refreshes: ['passkeys'] });
 }
 
 export const usePasskeyRemoval = () =>

@@ -21,7 +21,7 @@ const DESTINATIONS = {
   payment_available: ofJob('Invoice'),
   payment_failed: ofJob('Invoice'),
   test_alert: () => ['AlertCheck'],
-  just_joined: () => ['Kyc', { isJoining: true }],
+
   bids: () => ['Tabs', { screen: 'MyJobs', params: { tab: 'bids' } }],
   awards: ofJob('ActiveJob'),
   cancels: ofJob('ActiveJob'),
@@ -58,6 +58,18 @@ export function useWantedTarget() {
     wanted.set({ target: null });
     open(target);
   }, [wanted, target, open]);
+}
+
+/** A wizard draft beside a saved profile means that the worker has just joined, and KYC comes next. */
+export function useKycAfterJoining() {
+  const { drafts, device } = useRuntime();
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!drafts.read('profile')) return;
+    drafts.write('profile', undefined);
+    device.eraseFiles();
+    navigation.navigate('Kyc', { isJoining: true });
+  }, [drafts, device, navigation]);
 }
 
 /** An app that was killed during a job starts at that job. */

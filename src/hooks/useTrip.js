@@ -7,6 +7,7 @@ import { useRuntime, useStoreField } from '../context/runtime.js';
 import { placeOf, useMe } from './useMe.js';
 
 const REROUTE_AT_MOST_EVERY_MS = 5000;
+const ROUTES_FETCHED_AHEAD = 3;
 const RETRY_AFTER_MS = 30_000;
 
 function routeQuery({ api, device, tracker }, me, job) {
@@ -54,7 +55,10 @@ export function useLeaveTimes(jobs) {
   const runtime = useRuntime();
   const me = useMe();
   const routes = useQueries({
-    queries: jobs.map((job) => ({ ...routeQuery(runtime, me, job), enabled: false })),
+    queries: jobs.map((job, index) => ({
+      ...routeQuery(runtime, me, job),
+      enabled: ({ state }) => index < ROUTES_FETCHED_AHEAD && !state.data,
+    })),
   });
   return jobs.map((job, index) =>
     leaveBy(

@@ -17,3 +17,8 @@ i18n.use(initReactI18next).init({
 });
 i18n.services.formatter.add('rupees', formatRupees);
 i18n.services.formatter.add('paise', formatPaise);
+
+/** A reason that is not one of the common codes is shown as it was written. */
+export const reasonText = (reason) =>
+  Object.hasOwn(en.reasons, reason) ? i18n.t(`reasons.${reason}`) : reason;
+i18n.services.formatter.add('reason', reasonText);

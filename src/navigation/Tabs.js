@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCelebration } from '../hooks/useBadges.js';
-import { useResumeActiveJob, useWantedTarget } from '../hooks/useTargets.js';
+import { useKycAfterJoining, useResumeActiveJob, useWantedTarget } from '../hooks/useTargets.js';
 import { useReminders } from '../hooks/useReminders.js';
 import { useUpkeep } from '../hooks/useUpkeep.js';
 import { Home } from '../screens/find/Home.js';
@@ -16,6 +16,7 @@ const drawTabBar = (props) => <TabBar {...props} />;
 function Caretaker() {
   useUpkeep();
   useReminders();
+  useKycAfterJoining();
   useResumeActiveJob();
   useWantedTarget();
   useCelebration();

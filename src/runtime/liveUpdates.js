@@ -23,7 +23,7 @@ const NEEDED_UNSEEN = ['me', 'myJobs'];
 // One change sends several events, and one refetch should serve them all.
 const GATHER_MS = 120;
 
-/** Keeps the cache in step with the server. Gives a function that outdates everything. */
+/** Keeps the cache in step with the server. Gives a function that outdates the named queries, or all. */
 export function keepDataLive({ socket, queryClient, connection }) {
   const cache = queryClient.getQueryCache();
   const outdated = new Set();
@@ -41,29 +41,24 @@ export function keepDataLive({ socket, queryClient, connection }) {
     }
   }
 
-  function outdate(queries) {
-    for (const query of queries) outdated.add(query);
+  function outdate(roots) {
+    for (const query of cache.getAll()) if (!roots || roots.includes(query.queryKey[0])) outdated.add(query);
     timer ??= setTimeout(refetchOutdated, GATHER_MS);
   }
-  const outdateAll = () => outdate(cache.getAll());
 
   cache.subscribe(
     ({ query }) => outdated.has(query) && query.state.fetchStatus !== 'fetching' && outdate([]),
   );
-  for (const [event, roots] of Object.entries(STALE_AFTER)) {
-    socket.on(event, () =>
-      outdate(cache.findAll({ predicate: ({ queryKey }) => roots.includes(queryKey[0]) })),
-    );
-  }
+  for (const [event, roots] of Object.entries(STALE_AFTER)) socket.on(event, () => outdate(roots));
 
   let mayHaveMissedEvents = false;
   for (const event of ['disconnect', 'connect_error']) socket.on(event, () => (mayHaveMissedEvents = true));
-  socket.on('connect', () => mayHaveMissedEvents && outdateAll());
+  socket.on('connect', () => mayHaveMissedEvents && outdate());
   // If the socket is down as well, its return does this.
-  connection.subscribe(({ online }) => online && socket.connected && outdateAll());
+  connection.subscribe(({ online }) => online && socket.connected && outdate());
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') outdateAll();
+    if (state === 'active') outdate();
   });
-  return outdateAll;
+  return outdate;
 }

@@ -1,8 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { isRefusal } from '../utils/failure.js';
 import { boundedQueries, KEPT } from './cacheBounds.js';
 
+const RENEW_FAILED_MS = 10_000;
 const FRESH_MS = 30_000;
 
 export function createQueryClient() {
@@ -12,6 +14,9 @@ export function createQueryClient() {
       queries: {
         staleTime: FRESH_MS,
         refetchOnWindowFocus: false,
+        // What is on show but could not be renewed is asked for again by itself.
+        refetchInterval: ({ state }) =>
+          Boolean(state.data && state.error && !isRefusal(state.error)) && RENEW_FAILED_MS,
         retry: (failures, error) => error.code === 'offline' && failures < 5,
       },
       // By default a write made offline would be held and sent later.

@@ -14,6 +14,7 @@ import { createServerClock } from './serverClock.js';
 import { createSignIn } from './signIn.js';
 import { createWorkerStorage } from './storage.js';
 import { createTracker } from './tracker.js';
+import { createWriteIds } from './writeIds.js';
 
 /**
  * Everything that must run with or without a screen, wired to the device that is handed in.
@@ -49,7 +50,7 @@ export function startRuntime(device, transport = { openSocket }) {
     connection,
     onTurnedAway: () => queryClient.invalidateQueries(queries.me()),
   });
-  const outdateAll = keepDataLive({ socket, queryClient, connection });
+  const outdate = keepDataLive({ socket, queryClient, connection });
 
   const pings = createPingQueue({ storage, send: api.jobs.sendPing });
   socket.on('connect', pings.flush);
@@ -59,7 +60,7 @@ export function startRuntime(device, transport = { openSocket }) {
     socket,
     storage,
     clock,
-    onMissed: outdateAll,
+    onMissed: outdate,
     fetchStored: (cursor) => (cursor ? api.notifications.list({ cursor }) : queries.latestNotifications()),
   });
   const alerts = createAlerts({
@@ -76,6 +77,8 @@ export function startRuntime(device, transport = { openSocket }) {
     storage,
     queryClient,
     pushChannel,
+    connection,
+    revoke: api.account.revoke,
     restorers: [
       language.restore,
       clock.restore,
@@ -112,5 +115,7 @@ export function startRuntime(device, transport = { openSocket }) {
     alerts,
     wanted,
     dismissed,
+    outdate,
+    writeIds: createWriteIds(drafts),
   };
 }

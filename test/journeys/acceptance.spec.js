@@ -118,9 +118,9 @@ test('10. A refused payout returns to available, with its reason', async ({ app,
   await world.bank.setMode('refuse');
   await app.open(worker);
   await app.taps('Earnings', 'Instant Payout', 'Send ₹400');
-  await app.sees('The bank refused the payout: Beneficiary bank is not responding');
-  await app.tap('Back');
-  await app.sees('Balance₹400', 'Reason: Beneficiary bank is not responding');
+  await app.sees('The bank refused the payout');
+  await app.tap('Done');
+  await app.sees('Balance₹400', 'Reason: Your bank is not responding');
   await expect(app.control(/House cleaning.*₹400 Available/)).toBeVisible();
 });
 

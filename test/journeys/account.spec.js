@@ -28,7 +28,7 @@ test('the language changes mid-bid, keeps what was typed, and reaches the server
   await app.taps('हिन्दी', 'वापस', /^सूचनाएँ/, /नया काम: घर की सफ़ाई.*आज, सुबह\s11:00/, 'बोली');
   await expect(app.field('आपका रेट')).toHaveValue('₹900');
   await app.tap('बोली भेजें');
-  await app.sees('₹100 से ₹300 तक बोलें');
+  await app.sees('₹100 से ₹300 के बीच लिखें');
   await app.closeSheet('बंद करें');
   await app.taps('वापस', 'होम');
   await app.seesNo(/Today|House cleaning|total|\/hr/);

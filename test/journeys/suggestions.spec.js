@@ -124,6 +124,7 @@ test('a scrolled list holds still as jobs come and go, and pages without a gap o
   const jobs = [];
   for (let index = 0; index < 34; index++)
     jobs.push(await world.job({ customerId, km: 1 + index * 0.3, bearing: 0, approxArea: `Lane ${index}.` }));
+  await app.page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open(await world.worker({ radiusKm: 15 }));
   const card = nearestCards(app).filter({ hasText: 'Lane 3.' });
   await card.hover();

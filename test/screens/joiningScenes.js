@@ -51,7 +51,7 @@ export async function joining({ app, world, language, look, t }) {
   const [{ workerId }] = (await world.office.get('/office/kyc')).kyc;
   await world.office.post(`/office/kyc/${workerId}`, {
     status: 'rejected',
-    reason: 'The photo of the card is blurred.',
+    reason: 'card_unreadable',
   });
   await app.tap(containing(t('alerts.kyc_rejected.title')));
   await app.sees(t('kyc.reason'));

@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useIsSettling } from '../../hooks/useIsSettling.js';
 import { colors, gradients, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Icon, IconTile } from './Icon.js';
 import { Touch } from './Touch.js';
@@ -15,7 +14,7 @@ const LOOKS = {
 };
 const LEFT_TO_RIGHT = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 
-/** `onward` adds an arrow. `flex` is the button's part of a row's width. A `deliberate` one cannot be hit by a double tap. */
+/** `onward` adds an arrow. `flex` is the button's part of a row's width. */
 export function Button({
   label,
   onPress,
@@ -24,16 +23,14 @@ export function Button({
   onward = false,
   busy = false,
   disabled = false,
-  deliberate = false,
   flex,
 }) {
-  const isSettling = useIsSettling(deliberate);
   const { ink, iconInk = ink, fill, border = fill, gradient } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Touch
       label={label}
       onPress={onPress}
-      disabled={disabled || busy || isSettling}
+      disabled={disabled || busy}
       aria-busy={busy}
       style={[
         styles.button,
@@ -77,11 +74,12 @@ export function CountBadge({ count }) {
   );
 }
 
-export function IconButton({ label, onPress, count, busy = false, disabled = false, ...tile }) {
+export function IconButton({ label, onPress, count, busy = false, disabled = false, repeatable, ...tile }) {
   return (
     <Touch
       label={label}
       onPress={onPress}
+      repeatable={repeatable}
       disabled={busy || disabled}
       aria-busy={busy}
       style={disabled && styles.faded}

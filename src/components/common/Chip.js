@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Row } from './layout.js';
@@ -51,11 +51,7 @@ export function ChipChoice({ options, value, onChange, scrolls = false, style })
 }
 
 export function ChipWrap({ children }) {
-  return (
-    <Row wrap gap={0} style={styles.wrap}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.wrap}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -70,7 +66,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.navy, backgroundColor: colors.navy },
-  wrap: { columnGap: space.sm, flexShrink: 1 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, flexShrink: 1 },
   scroller: { flexGrow: 0, marginHorizontal: -space.gutter },
   scrolled: { gap: space.sm, paddingHorizontal: space.gutter },
 });

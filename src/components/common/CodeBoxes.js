@@ -7,7 +7,9 @@ import { Txt } from './Txt.js';
 /** One unseen input lies over the boxes, so that paste and SMS autofill bring the whole code. */
 export function CodeBoxes({ label, digits, value, onChange, onComplete, isWrong, ...input }) {
   function take(text) {
-    const code = readCode(text, digits);
+    // Typing on after a whole code starts a new one.
+    const isStartingOver = value.length === digits && text.startsWith(value);
+    const code = readCode(isStartingOver ? text.slice(digits) : text, digits);
     if (code === null || code === value) return;
     onChange(code);
     if (code.length === digits) onComplete(code);
@@ -33,6 +35,7 @@ export function CodeBoxes({ label, digits, value, onChange, onComplete, isWrong,
         onChangeText={take}
         inputMode="numeric"
         caretHidden
+        selection={{ start: value.length, end: value.length }}
         {...input}
         style={[StyleSheet.absoluteFill, styles.input]}
       />

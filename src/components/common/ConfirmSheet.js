@@ -13,7 +13,7 @@ export function BackOrConfirm({ action, onBack, backLabel, ...confirm }) {
   const navigation = useNavigation();
   return (
     <>
-      {action && <FailureNotice of={action} />}
+      {action && <FailureNotice of={action} onRetry={!confirm.disabled && confirm.onPress} />}
       <Row>
         <Button
           look="plain"
@@ -21,7 +21,7 @@ export function BackOrConfirm({ action, onBack, backLabel, ...confirm }) {
           onPress={onBack ?? navigation.goBack}
           flex={1}
         />
-        <Button deliberate busy={action?.busy} flex={2} {...confirm} />
+        <Button busy={action?.busy} flex={2} {...confirm} />
       </Row>
     </>
   );

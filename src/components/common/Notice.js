@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/runtime.js';
+import { useDevice, useIsOnline } from '../../context/runtime.js';
 import { radii, space, tones, TOUCH_SIZE } from '../../styles/theme.js';
 import { failureText, isRefusal } from '../../utils/failure.js';
 import { Icon } from './Icon.js';
@@ -40,8 +40,9 @@ export function Notice({ title, text, tone = 'notice', icon = 'information-circl
   );
 }
 
-/** Why an action of `useAction` failed, with the way forward. `remedy` replaces the usual one. */
-export function FailureNotice({ of: { error, retry }, remedy }) {
+/** Why an action of `useAction` failed, with the way forward. A form gives `onRetry`, to send what it holds now. */
+export function FailureNotice({ of: { error, retry }, onRetry = retry, remedy }) {
+  const isOnline = useIsOnline();
   const { t } = useTranslation();
   const { systemSettings } = useDevice();
   if (!error) return null;
@@ -50,14 +51,14 @@ export function FailureNotice({ of: { error, retry }, remedy }) {
     label: t('common.openSettings'),
     onPress: () => systemSettings.open(FIXED_IN_SETTINGS[error.code]),
   };
-  const again = !isRefusal(error) && retry && { label: t('common.retry'), onPress: retry };
+  const again = !isRefusal(error) && onRetry && { label: t('common.retry'), onPress: onRetry };
   const icon = error.code === 'offline' ? 'cloud-offline' : 'alert-circle';
   return (
     <View role="alert" aria-live="polite">
       <Notice
         tone="danger"
         icon={icon}
-        text={failureText(error)}
+        text={error.code === 'offline' && isOnline ? t('failures.was_offline') : failureText(error)}
         action={remedy || toSettings || again || undefined}
       />
     </View>

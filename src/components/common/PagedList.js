@@ -66,9 +66,9 @@ export function PagedList({ source, rows = source.rows, header, empty, footer, j
       refreshControl={
         <RefreshControl refreshing={isPulled && isOnline} onRefresh={refresh} colors={[colors.navy]} />
       }
-      initialNumToRender={6}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={styles.content}
       {...list}
     />

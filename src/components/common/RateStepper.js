@@ -16,6 +16,7 @@ export function RateStepper({ label, text, onChange, range: { min, max }, isWron
   return (
     <Row>
       <IconButton
+        repeatable
         name="remove"
         size={56}
         label={t('common.lower', { what: label })}
@@ -37,6 +38,7 @@ export function RateStepper({ label, text, onChange, range: { min, max }, isWron
         </Caption>
       </Column>
       <IconButton
+        repeatable
         name="add"
         size={56}
         label={t('common.raise', { what: label })}

@@ -1,11 +1,10 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '../../hooks/useBackPress.js';
-import { useIsSettling } from '../../hooks/useIsSettling.js';
 import { colors, radii, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { Body, Footer } from './Page.js';
 import { Txt } from './Txt.js';
@@ -33,8 +32,7 @@ export function Sheet({ title, label = title, footer, onClose, view, children })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const sheet = useRef(null);
-  const isSettling = useIsSettling();
+
   const [room, setRoom] = useState(0);
   useBackPress(onClose);
   // A keyboard that is already up would lie over the sheet.
@@ -51,18 +49,13 @@ export function Sheet({ title, label = title, footer, onClose, view, children })
     >
       <View
         style={styles.room}
-        onLayout={({ nativeEvent }) => nativeEvent.layout.height && setRoom(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.height && startTransition(() => setRoom(nativeEvent.layout.height))
+        }
       >
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          disabled={isSettling}
-          onPress={() => sheet.current?.close()}
-          style={styles.room}
-        />
+        <Pressable role="button" aria-label={t('common.close')} onPress={leave} style={styles.room} />
         {room > 0 && (
           <BottomSheet
-            ref={sheet}
             onClose={leave}
             enablePanDownToClose
             enableContentPanningGesture={false}

@@ -1,12 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { claimTap } from './TapShield.js';
 
-/** Anything that can be tapped. It dims while pressed, and `onPress` gets no event. */
-export function Touch({ role = 'button', label, onPress, style, ...props }) {
+/** Anything that can be tapped. It dims while pressed. A double tap counts once, unless it is `repeatable`. */
+export function Touch({ role = 'button', label, onPress, repeatable = false, style, ...props }) {
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={({ nativeEvent }) => (repeatable || claimTap(nativeEvent)) && onPress()}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -64,7 +64,7 @@ export function ChoiceRow({ selected, onPress, ...row }) {
 export function FactRow({ label, value, color, strong = false }) {
   const size = strong ? 'title' : 'body';
   return (
-    <Row spread wrap gap={0} style={styles.fact}>
+    <Row spread wrap gap={space.xs}>
       <Txt size={size} bold={strong} color={strong ? colors.text : colors.textSoft}>
         {label}
       </Txt>
@@ -89,6 +89,6 @@ export function PointRow({ text, icon = 'checkmark-circle', color = colors.money
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingVertical: space.sm },
-  fact: { columnGap: space.md },
+
   bullet: { marginTop: 2 },
 });

@@ -80,13 +80,18 @@ export function OfferHero({ job }) {
   );
 }
 
-export function WhyThisJob({ job }) {
+export function WhatAndWhy({ job }) {
   const { t } = useTranslation();
   const { travelMode } = useMe();
   const closes = dayTimeText(biddingClosesAt(job), useToday());
   return (
-    <Card title={t('offer.why')}>
+    <Card>
+      <Txt>{job.description}</Txt>
+      <Hairline />
       <Column gap={4}>
+        <Txt bold role="heading">
+          {t('offer.why')}
+        </Txt>
         {describeRemarks(job.reasons.slice(0, REASONS_SHOWN), 'long').map(({ label }) => (
           <PointRow key={label} text={label} />
         ))}
@@ -122,8 +127,6 @@ export function OfferPlace({ job }) {
         <Txt bold>{`${job.approxArea} · ${kmText(job.distanceKm)}`}</Txt>
         <Caption>{t('offer.addressLater')}</Caption>
       </Column>
-      <Hairline />
-      <Txt color={colors.textSoft}>{job.description}</Txt>
     </Card>
   );
 }

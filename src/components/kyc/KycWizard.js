@@ -34,10 +34,7 @@ export function KycWizard({ onLeave }) {
   useErasedAfterwards(card?.photo);
   useErasedAfterwards(selfie);
   const submission = useKycSubmission({
-    onDone() {
-      discard();
-      onLeave();
-    },
+    onDone: discard,
   });
 
   // A second KYC keeps the payout account of the first.
@@ -78,10 +75,11 @@ export function KycWizard({ onLeave }) {
       footer={
         <>
           <FieldError text={shownProblems.step} />
-          <FailureNotice of={{ ...submission, retry: isLast && next }} />
+          <FailureNotice of={submission} onRetry={next} />
           {submission.busy && <ProgressBar label={t('common.uploading')} share={submission.progress} />}
           <Button
             label={isLast ? t('kyc.submit') : t('common.continue')}
+            look={problems.step ? 'plain' : 'primary'}
             onward={!isLast}
             busy={submission.busy}
             onPress={next}

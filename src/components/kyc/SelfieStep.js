@@ -61,13 +61,7 @@ function LiveCamera({ onSelfie }) {
       {allow.error ? (
         <Button look="plain" icon="refresh" label={t('common.tryAgain')} onPress={allow.run} />
       ) : (
-        <Button
-          look="plain"
-          icon="camera"
-          label={t('kyc.takeSelfie')}
-          busy={shoot.busy || !isReady}
-          onPress={shoot.run}
-        />
+        <Button icon="camera" label={t('kyc.takeSelfie')} busy={shoot.busy || !isReady} onPress={shoot.run} />
       )}
     </>
   );
@@ -75,7 +69,7 @@ function LiveCamera({ onSelfie }) {
 
 export function SelfieStep({ selfie, setSelfie }) {
   const { t } = useTranslation();
-  if (!selfie) return <LiveCamera onSelfie={(photo) => setSelfie(photo)} />;
+  if (!selfie) return <LiveCamera onSelfie={setSelfie} />;
   return (
     <>
       <View style={styles.frame}>

@@ -90,6 +90,7 @@ export const EarningsChart = memo(function EarningsChart() {
       )}
       <Row>
         <IconButton
+          repeatable
           name="chevron-back"
           tone="quiet"
           label={t('earnings.earlier')}
@@ -99,6 +100,7 @@ export const EarningsChart = memo(function EarningsChart() {
           {data ? worked : !error && unloaded}
         </Txt>
         <IconButton
+          repeatable
           name="chevron-forward"
           tone="quiet"
           label={t('earnings.later')}

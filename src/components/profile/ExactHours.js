@@ -20,6 +20,7 @@ function ClockStepper({ label, clock, onChange }) {
   return (
     <Row>
       <IconButton
+        repeatable
         name="remove"
         label={t('hours.earlier', { what: label })}
         onPress={() => shift(-STEP_MINUTES)}
@@ -30,7 +31,12 @@ function ClockStepper({ label, clock, onChange }) {
           {clockText(clock)}
         </Txt>
       </Column>
-      <IconButton name="add" label={t('hours.later', { what: label })} onPress={() => shift(STEP_MINUTES)} />
+      <IconButton
+        repeatable
+        name="add"
+        label={t('hours.later', { what: label })}
+        onPress={() => shift(STEP_MINUTES)}
+      />
     </Row>
   );
 }

@@ -42,7 +42,7 @@ export function ProfileWizard({ names, step, onStep, onLeave, form, change, save
       footer={
         <>
           <FieldError text={shownProblems.step} />
-          <FailureNotice of={save} />
+          <FailureNotice of={save} onRetry={next} />
           {save.busy && form.newPhoto && <ProgressBar label={t('common.uploading')} share={save.progress} />}
           <Button
             label={isLast ? t('common.save') : onward}

@@ -1,35 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MINUTE_MS } from '../../../rules/indianTime.js';
 import { isActive, isRunning } from '../../../rules/jobSteps.js';
 import { useMyJobs } from '../../hooks/useJobs.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useLeaveTimes } from '../../hooks/useTrip.js';
 import { colors, space, TOUCH_SIZE } from '../../styles/theme.js';
 import { skillName } from '../../utils/figures.js';
 import { Icon } from '../common/Icon.js';
 import { Touch } from '../common/Touch.js';
 import { Txt } from '../common/Txt.js';
 import { STAGE_LOOKS } from './jobStage.js';
+import { leavePill } from './leavePill.js';
 import { Stopwatch } from './Stopwatch.js';
 
-export function ActiveJobBar() {
+const SHOWN_BEFORE_LEAVING_MS = 15 * MINUTE_MS;
+
+/** Leads back to the active job, or to the next one when it is nearly time to leave for it. */
+export const ActiveJobBar = memo(function ActiveJobBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const job = useMyJobs('active').rows.find(isActive);
+  const now = useNow();
+  const active = useMyJobs('active').rows.find(isActive);
+  const upcoming = useMyJobs('upcoming').rows.slice(0, 1);
+  const [leaveBy] = useLeaveTimes(upcoming);
+  const job = active ?? (leaveBy - now <= SHOWN_BEFORE_LEAVING_MS && upcoming[0]);
   if (!job) return null;
+
+  const standing = active ? t(`job.stage.${job.status}`) : leavePill(leaveBy, now).label;
   return (
     <Touch onPress={() => navigation.navigate('ActiveJob', { jobId: job.id })} style={styles.bar}>
       <Icon name={STAGE_LOOKS[job.status].icon} color={colors.onNavy} />
-      <Txt
-        size="small"
-        bold
-        grow
-        color={colors.onNavy}
-      >{`${t(`job.stage.${job.status}`)} · ${skillName(job.skillId)}`}</Txt>
+      <Txt size="small" bold grow color={colors.onNavy}>{`${standing} · ${skillName(job.skillId)}`}</Txt>
       {isRunning(job) && <Stopwatch since={job.actualStart} />}
       <Icon name="chevron-forward" color={colors.onNavy} />
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

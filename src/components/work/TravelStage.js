@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setOutOpensAt } from '../../../rules/jobSteps.js';
 import { useDraft } from '../../hooks/useDraft.js';
@@ -20,6 +21,7 @@ import { JobSummary } from './JobSummary.js';
 import { blocksTravel, LocationNotice } from './SharingStatus.js';
 import { TripMap } from './TripMap.js';
 
+const TOO_FAR_SHOWN_MS = 15_000;
 const MODE_ICONS = { walk: 'directions-walk', cycle: 'pedal-bike', scooter: 'two-wheeler' };
 
 function TravelModes() {
@@ -87,6 +89,12 @@ function SetOut({ job, isBlocked }) {
 function Arrive({ job, isBlocked }) {
   const { t } = useTranslation();
   const arrival = useArrival(job.id);
+  const { error, reset } = arrival;
+  // The distance in a refusal is soon out of date, and the notice hides the way.
+  useEffect(() => {
+    const timer = error?.code === 'too_far_to_arrive' && setTimeout(reset, TOO_FAR_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [error, reset]);
   return (
     <>
       {!isBlocked && <FailureNotice of={arrival} />}

@@ -12,6 +12,7 @@ import { Column, Row } from '../common/layout.js';
 import { FailureNotice, Notice } from '../common/Notice.js';
 import { Pill } from '../common/Pill.js';
 import { Txt } from '../common/Txt.js';
+import { leavePill } from './leavePill.js';
 import { SharingPill } from './SharingStatus.js';
 import { StepTrack } from './StepTrack.js';
 
@@ -22,7 +23,7 @@ const TURN_ICONS = {
   roundabout: 'roundabout-left',
   arrive: 'flag',
 };
-const UNDER_TURN = { top: 96, bottom: 0 };
+const UNDER_TURN = { top: 64, bottom: 0 };
 
 function NextTurn({ turn: { turn, inMeters, instruction } }) {
   return (
@@ -59,6 +60,7 @@ export function TripMap({ job }) {
   const isOnline = useIsOnline();
   const { route, progress, position, error, refetch } = useTrip(job);
   const [leaveBy] = useLeaveTimes([job]);
+  const now = useNow();
   const isOnTheWay = job.status === 'en_route';
   const place = { lat: job.lat, lng: job.lng };
 
@@ -69,7 +71,7 @@ export function TripMap({ job }) {
           style={styles.map}
           label={t('trip.mapLabel')}
           view={{ points: route ? [route.askedFrom, ...route.points, place] : [place], minSpanKm: 0.4 }}
-          inset={isOnTheWay ? UNDER_TURN : undefined}
+          inset={UNDER_TURN}
           pins={[{ ...place, id: job.id, label: job.address, selected: true }]}
           route={progress?.points}
           routeDashed={route?.estimated}
@@ -84,11 +86,7 @@ export function TripMap({ job }) {
         {!progress && isOnline && !error && (
           <ActivityIndicator color={colors.navy} aria-label={t('common.loading')} />
         )}
-        {isOnTheWay ? (
-          <SharingPill jobId={job.id} />
-        ) : (
-          <Pill tone="notice" label={t('trip.leaveBy', { time: timeText(leaveBy) })} />
-        )}
+        {isOnTheWay ? <SharingPill jobId={job.id} /> : <Pill {...leavePill(leaveBy, now)} />}
       </Row>
       {route?.estimated && <Notice text={t('trip.estimate')} />}
       {!route && <FailureNotice of={{ error, retry: refetch }} />}

@@ -4,26 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bookedEnd } from '../../../rules/pay.js';
 import { useWithdrawal } from '../../hooks/useMatching.js';
-import { useToday } from '../../hooks/useNow.js';
+import { useNow, useToday } from '../../hooks/useNow.js';
 import { colors, radii } from '../../styles/theme.js';
-import { dayTimeText, timeSpanText, timeText } from '../../utils/dates.js';
+import { dayTimeText, timeSpanText } from '../../utils/dates.js';
 import { LinkButton } from '../common/Button.js';
 import { FailureNotice } from '../common/Notice.js';
 import { JobCard } from '../jobs/JobCard.js';
 import { STAGE_LOOKS, stageOf } from './jobStage.js';
+import { leavePill } from './leavePill.js';
 
 export const WonJobCard = memo(function WonJobCard({ job, leaveBy, km }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const stage = stageOf(job);
   const hours = job.actualEnd
     ? timeSpanText(job.actualStart, job.actualEnd)
     : timeSpanText(job.startAt, bookedEnd(job));
   const pills = [
     { icon: 'time-outline', label: hours },
-    leaveBy
-      ? { tone: 'notice', label: t('trip.leaveBy', { time: timeText(leaveBy) }) }
-      : { ...STAGE_LOOKS[stage], label: t(`job.stage.${stage}`) },
+    leaveBy ? leavePill(leaveBy, now) : { ...STAGE_LOOKS[stage], label: t(`job.stage.${stage}`) },
     !job.endedAt &&
       job.unreadMessages > 0 && {
         tone: 'brand',

@@ -41,10 +41,13 @@ export default {
       body: '{{amount, paise}} is still owed to you. {{skill}} · {{when}}',
     },
     payout_paid: { title: '{{amount, paise}} sent to your account', body: "Tap for the bank's reference." },
-    payout_failed: { title: 'Payout refused', body: '{{amount, paise}} is back in your balance. {{reason}}' },
+    payout_failed: {
+      title: 'Payout refused',
+      body: '{{amount, paise}} is back in your balance. {{reason, reason}}',
+    },
     payout_reversed: {
       title: 'Payout returned',
-      body: '{{amount, paise}} is back in your balance. {{reason}}',
+      body: '{{amount, paise}} is back in your balance. {{reason, reason}}',
     },
     badge_earned: { title: 'New badge: {{level}}', body: '{{skill}} · well done!' },
     badge_paused: {
@@ -54,7 +57,7 @@ export default {
     },
     badge_restored: { title: 'Your {{level}} badge is back', body: '{{skill}} · well done!' },
     kyc_verified: { title: 'Your KYC is verified', body: 'Go online to get your first job.' },
-    kyc_rejected: { title: 'Please send your KYC again', body: '{{reason}}' },
+    kyc_rejected: { title: 'Please send your KYC again', body: '{{reason, reason}}' },
     ticket_opened: { title: 'We opened a ticket for you', body: '{{cause}}' },
     ticket_answered: { title: 'Support has answered', body: 'Tap to read it.' },
     test_alert: { title: 'Test alert', body: 'Alerts reach this phone.' },

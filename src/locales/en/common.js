@@ -71,6 +71,7 @@ export default {
   },
   failures: {
     offline: "You're offline. Try again when the signal is back.",
+    was_offline: 'That did not go through.',
     timeout: 'This is taking too long. The signal may be weak.',
     unexpected: 'That did not work.',
     rate_unreadable: 'Type the rate in whole rupees, like 200.',

@@ -30,7 +30,7 @@ export default {
     day: 'Day',
     month: 'Month',
     year: 'Year',
-    photo: 'Your photo',
+    photo: 'Your photo (optional)',
     photoHint: 'It helps a customer know you at the door.',
     category: {
       home: 'Home',

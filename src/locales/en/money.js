@@ -47,12 +47,12 @@ export default {
       failed: {
         name: 'Refused',
         title: 'The bank refused the payout',
-        text: '{{amount, paise}} went back to your balance. Reason: {{reason}}',
+        text: '{{amount, paise}} went back to your balance. Reason: {{reason, reason}}',
       },
       reversed: {
         name: 'Returned',
         title: 'The bank sent the payout back',
-        text: '{{amount, paise}} went back to your balance. Reason: {{reason}}',
+        text: '{{amount, paise}} went back to your balance. Reason: {{reason, reason}}',
       },
     },
   },

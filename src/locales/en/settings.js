@@ -20,6 +20,7 @@ export default {
     signOutTitle: 'Sign out?',
     signOutText:
       'Everything of yours is removed from this phone. Your jobs and money stay safe in your account.',
+    signOutMidJob: 'You are on a job. It goes on, and you will need to sign in again to finish it.',
     version: 'Kaampaas {{version}}',
   },
   dataNotice: {

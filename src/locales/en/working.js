@@ -36,13 +36,14 @@ export default {
     leaveBy: 'Leave by {{time}}',
     estimate: 'We could not get a route. The straight line and the time are an estimate.',
     opensAt: 'You can set out from {{when}}.',
+    leaveNow: 'Time to leave now',
     setOut: "I'm on my way",
     arrived: 'Arrived',
     customerCanConfirm:
       'Wrong pin, or no signal? {{name}} can confirm your arrival and start the job from their app.',
     sharing: 'Sharing live',
     shareAgain: 'Share it again',
-    sharingStopped: 'Your location is no longer being shared.',
+    sharingStopped: 'Your report has not reached us, and your location is not being shared.',
     notSharing: 'Not sharing',
     location: {
       denied: 'Allow location, so the customer can see you coming.',

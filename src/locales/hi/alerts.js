@@ -10,7 +10,7 @@ export default {
   },
   alerts: {
     job_new: { title: 'नया काम: {{skill}}', body: '{{rate, rupees}}/घंटा · {{approxArea}} · {{when}}' },
-    burst: { title: 'आपके पास {{count}} नए काम', body: 'देखने के लिए छुएँ।' },
+    burst: { title: 'आस-पास {{count}} नए काम', body: 'देखने के लिए छुएँ।' },
     off_duty: { title: 'आपकी ड्यूटी बंद हो गई', body: '12 घंटे से आपका फ़ोन नहीं जुड़ा। काम के लिए ऑनलाइन हो जाएँ।' },
     bid_lost: {
       title: 'काम किसी और को मिला',
@@ -23,7 +23,7 @@ export default {
       body: 'वह आपके तय काम से टकरा रही थी। {{skill}} · {{when}}',
     },
     job_awarded: { title: 'काम आपको मिल गया!', body: '{{skill}} · {{when}} · {{rate, rupees}}/घंटा' },
-    job_completed: { title: 'काम पक्का हो गया', body: '{{skill}} · आपने {{amount, paise}} कमाए' },
+    job_completed: { title: 'काम पूरा हुआ, ग्राहक ने हाँ कर दी', body: '{{skill}} · आपने {{amount, paise}} कमाए' },
     overtime_approved: { title: 'और समय मंज़ूर हुआ', body: '{{skill}} · बढ़े समय का पैसा मिलेगा' },
     overtime_declined: { title: 'और समय मंज़ूर नहीं हुआ', body: '{{skill}} · तय समय में काम खत्म करें' },
     job_cancelled: { title: 'ग्राहक ने आपका काम रद्द किया', body: 'वहाँ न जाएँ। {{skill}} · {{when}}' },
@@ -32,8 +32,8 @@ export default {
     payment_available: { title: '{{amount, paise}} आपके बैलेंस में आए', body: '{{skill}} · {{when}}' },
     payment_failed: { title: 'एक पेमेंट अटका है', body: '{{amount, paise}} अब भी आपके हैं। {{skill}} · {{when}}' },
     payout_paid: { title: '{{amount, paise}} आपके खाते में भेजे', body: 'बैंक रेफ़रेंस के लिए छुएँ।' },
-    payout_failed: { title: 'पैसा नहीं जा पाया', body: '{{amount, paise}} बैलेंस में लौट आए। {{reason}}' },
-    payout_reversed: { title: 'पैसा लौट आया', body: '{{amount, paise}} बैलेंस में लौट आए। {{reason}}' },
+    payout_failed: { title: 'पैसा नहीं जा पाया', body: '{{amount, paise}} बैलेंस में लौट आए। {{reason, reason}}' },
+    payout_reversed: { title: 'पैसा लौट आया', body: '{{amount, paise}} बैलेंस में लौट आए। {{reason, reason}}' },
     badge_earned: { title: 'नया बैज: {{level}}', body: '{{skill}} · शाबाश!' },
     badge_paused: {
       title: 'आपका बैज रुका है: {{skill}}',
@@ -42,7 +42,7 @@ export default {
     },
     badge_restored: { title: 'आपका {{level}} बैज लौट आया', body: '{{skill}} · शाबाश!' },
     kyc_verified: { title: 'आपका KYC हो गया', body: 'काम पाने के लिए ऑनलाइन हो जाएँ।' },
-    kyc_rejected: { title: 'कृपया KYC दोबारा भेजें', body: '{{reason}}' },
+    kyc_rejected: { title: 'कृपया KYC दोबारा भेजें', body: '{{reason, reason}}' },
     ticket_opened: { title: 'हमने आपकी शिकायत दर्ज की', body: '{{cause}}' },
     ticket_answered: { title: 'सपोर्ट टीम का जवाब आया', body: 'पढ़ने के लिए छुएँ।' },
     test_alert: { title: 'जाँच की सूचना', body: 'इस फ़ोन पर सूचनाएँ आ रही हैं।' },

@@ -30,7 +30,7 @@ export default {
     tooLong: 'बहुत लंबा है। {{limit}} अक्षर तक लिखें।',
     photoFrom: { camera: 'कैमरा', gallery: 'गैलरी' },
     offline: 'इंटरनेट नहीं है',
-    offlineSince: 'इंटरनेट नहीं है · {{age}} की जानकारी',
+    offlineSince: 'इंटरनेट नहीं है · आखिरी अपडेट: {{age}}',
     notSavedYet: 'सिग्नल आते ही यह अपने आप खुल जाएगा।',
     couldNotLoad: 'यह खुल नहीं पाया',
     crashTitle: 'कुछ गड़बड़ हो गई',
@@ -70,7 +70,8 @@ export default {
     daysAgo_other: '{{count}} दिन पहले',
   },
   failures: {
-    offline: 'इंटरनेट नहीं है। सिग्नल आने पर दोबारा करें।',
+    offline: 'इंटरनेट नहीं है।',
+    was_offline: 'यह जा नहीं पाया।',
     timeout: 'बहुत देर लग रही है। शायद सिग्नल कमज़ोर है।',
     unexpected: 'यह हो नहीं पाया।',
     rate_unreadable: 'रेट पूरे रुपयों में लिखें, जैसे 200।',

@@ -30,7 +30,7 @@ export default {
     day: 'दिन',
     month: 'महीना',
     year: 'साल',
-    photo: 'आपकी फ़ोटो',
+    photo: 'आपकी फ़ोटो (चाहें तो)',
     photoHint: 'इससे ग्राहक आपको पहचान पाएँगे।',
     category: {
       home: 'घर',

@@ -31,7 +31,7 @@ export default {
   payout: {
     title: 'तुरंत पैसा निकालें',
     terms: '{{account}} में · फ़ीस नहीं · कम से कम {{minimum, paise}}',
-    send: '{{amount, paise}} भेजें',
+    send: '{{amount, paise}} निकालें',
     to: 'खाता',
     fee: 'फ़ीस',
     history: 'निकाले हुए पैसे',
@@ -47,12 +47,12 @@ export default {
       failed: {
         name: 'नहीं गया',
         title: 'बैंक ने पैसा नहीं भेजा',
-        text: '{{amount, paise}} बैलेंस में लौट आए। वजह: {{reason}}',
+        text: '{{amount, paise}} बैलेंस में लौट आए। वजह: {{reason, reason}}',
       },
       reversed: {
         name: 'लौट आया',
         title: 'बैंक ने पैसा लौटा दिया',
-        text: '{{amount, paise}} बैलेंस में लौट आए। वजह: {{reason}}',
+        text: '{{amount, paise}} बैलेंस में लौट आए। वजह: {{reason, reason}}',
       },
     },
   },
@@ -80,7 +80,7 @@ export default {
       exact: 'जितना काम हुआ, उतने का ही बिल है।',
       booked: 'काम जल्दी खत्म हो, तब भी तय {{booked}} का पूरा पैसा मिलता है।',
       roundedUp: 'काम का समय अगले 15 मिनट तक बढ़ाकर गिना जाता है।',
-      capped: 'इस काम की हद {{billed}} थी, उतने का बिल है।',
+      capped: 'इस काम में {{billed}} तक का ही पैसा मंज़ूर था।',
     },
   },
   statement: {

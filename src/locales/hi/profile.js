@@ -47,7 +47,7 @@ export default {
     average: 'औसत',
     toNext_one: '{{level}} के लिए {{count}} काम और',
     toNext_other: '{{level}} के लिए {{count}} काम और',
-    toNextShort: '{{level}} से {{count}} दूर',
+    toNextShort: '{{level}}: {{count}} और',
     mendShort: '{{count}} अच्छे काम और',
     jobsOf: '{{goal}} में से {{done}}',
     top: 'सबसे ऊँचा स्तर',

@@ -51,7 +51,7 @@ export function DeleteAccount({ navigation }) {
         {blockingJobId ? (
           <Notice tone="danger" icon="briefcase" text={refusalText('deletion_blocked')} action={openJob} />
         ) : (
-          <FailureNotice of={deletion} />
+          <FailureNotice of={deletion} onRetry={() => deletion.run(word)} />
         )}
         <Button
           look="danger"

@@ -4,6 +4,7 @@ import { ChipChoice } from '../../components/common/Chip.js';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
 import { FailureNotice, Notice } from '../../components/common/Notice.js';
 import { AreaPicker } from '../../components/profile/AreaPicker.js';
+import { useAfter } from '../../hooks/useAction.js';
 import { placeOf, useLocationChange, useMe } from '../../hooks/useMe.js';
 import { useLocating } from '../../hooks/usePermissions.js';
 
@@ -15,7 +16,8 @@ export function ChangeArea({ navigation }) {
   const [place, setPlace] = useState({ ...placeOf(me), source: me.locationSource });
   const [radiusKm, setRadiusKm] = useState(me.radiusKm);
   const locating = useLocating((point) => setPlace({ ...point, source: 'gps' }));
-  const save = useLocationChange({ onDone: () => navigation.goBack() });
+  const save = useLocationChange();
+  useAfter(save.isDone, () => navigation.goBack());
 
   const choose = {
     gps: locating.run,

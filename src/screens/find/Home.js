@@ -50,10 +50,22 @@ export function Home({ navigation, route }) {
     </Column>
   );
 
+  const offDuty = !online && kycStatus === 'verified' && (
+    <Notice
+      tone="brand"
+      icon="moon"
+      title={t('home.offDuty')}
+      text={overview?.total ? t('home.waiting', { count: overview.total }) : t('home.goOnline')}
+    />
+  );
+
   if (showsMap) {
     return (
       <Page isTab title={t('common.appName')} source={source}>
-        <View style={styles.overMap}>{filters}</View>
+        <View style={styles.overMap}>
+          {offDuty}
+          {filters}
+        </View>
         <JobsMap source={source} jobs={jobs} />
       </Page>
     );
@@ -62,14 +74,7 @@ export function Home({ navigation, route }) {
   const header = (
     <>
       <DutyHero />
-      {!online && kycStatus === 'verified' && (
-        <Notice
-          tone="brand"
-          icon="moon"
-          title={t('home.offDuty')}
-          text={overview?.total ? t('home.waiting', { count: overview.total }) : t('home.goOnline')}
-        />
-      )}
+      {offDuty}
       <SuggestedRow isSteady={isSteady} />
       {(jobs.length > 0 || isFiltered) && (
         <>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BID_NOTE_LENGTH, isBiddingOpen } from '../../../rules/bidding.js';
 import { readRupees, textLength } from '../../../rules/typedInput.js';
@@ -10,12 +10,12 @@ import { FailureNotice } from '../../components/common/Notice.js';
 import { Placeholder } from '../../components/common/Placeholder.js';
 import { Sheet } from '../../components/common/Sheet.js';
 import { BidForm, WaitNotice } from '../../components/find/BidForm.js';
-import { OfferCustomer, OfferHero, OfferPlace, WhyThisJob } from '../../components/find/OfferFacts.js';
+import { OfferCustomer, OfferHero, OfferPlace, WhatAndWhy } from '../../components/find/OfferFacts.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useBidding, useDismissal, useOffer, useWithdrawal } from '../../hooks/useMatching.js';
 import { useNewsOnScreen } from '../../hooks/useNotifications.js';
 import { useNow } from '../../hooks/useNow.js';
-import { refusalText } from '../../utils/failure.js';
+import { isRefusal, refusalText } from '../../utils/failure.js';
 import { rateText } from '../../utils/figures.js';
 
 const GONE = ['job_taken', 'job_withdrawn', 'bidding_closed', 'not_found'];
@@ -31,7 +31,6 @@ function OfferActions({ job, bidding, onBid }) {
         <FailureNotice of={withdrawal} />
         <Button
           look="plain"
-          deliberate
           label={t('bid.withdraw')}
           busy={withdrawal.busy}
           onPress={() => withdrawal.run(job.myBid.id)}
@@ -74,8 +73,13 @@ export function JobDetail({ navigation, route }) {
   useNewsOnScreen('job_awarded', jobId);
 
   function showBidForm(isShown) {
-    bidding.reset();
-    setIsBidding(isShown);
+    if (bidding.error) bidding.reset();
+    startTransition(() => setIsBidding(isShown));
+  }
+
+  function editBid(edited) {
+    if (isRefusal(bidding.error)) bidding.reset();
+    setBid(edited);
   }
 
   const sheet = (content, footer, view = 'outcome') => (
@@ -105,10 +109,8 @@ export function JobDetail({ navigation, route }) {
       <BidForm
         job={job}
         bid={bid}
-        onChange={setBid}
-        isRateWrong={
-          RATE_REFUSALS.includes(bidding.error?.code) && bidding.input.rate === readRupees(bid.rate)
-        }
+        onChange={editBid}
+        isRateWrong={RATE_REFUSALS.includes(bidding.error?.code)}
       />,
       <BackOrConfirm
         action={bidding}
@@ -130,7 +132,7 @@ export function JobDetail({ navigation, route }) {
   return sheet(
     <>
       <OfferHero job={job} />
-      <WhyThisJob job={job} />
+      <WhatAndWhy job={job} />
       <OfferPlace job={job} />
       <OfferCustomer job={job} />
       {!job.myBid && <LinkButton icon="eye-off-outline" label={t('home.notInterested')} onPress={hide} />}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isActive } from '../../../rules/jobSteps.js';
-import { TEXT_LENGTH, TICKET_CATEGORIES } from '../../../rules/messages.js';
+import { isUrgent, TEXT_LENGTH, TICKET_CATEGORIES } from '../../../rules/messages.js';
 import { textLength } from '../../../rules/typedInput.js';
 import { Button } from '../../components/common/Button.js';
 import { ChipChoice } from '../../components/common/Chip.js';
@@ -12,7 +11,8 @@ import { Body, Footer, Page } from '../../components/common/Page.js';
 import { Txt } from '../../components/common/Txt.js';
 import { CallSupport } from '../../components/help/CallSupport.js';
 import { CATEGORY_ICONS } from '../../components/help/TicketStatus.js';
-import { useDraft } from '../../hooks/useDraft.js';
+import { useAfter } from '../../hooks/useAction.js';
+import { useFormDraft } from '../../hooks/useDraft.js';
 import { useRecentJobs } from '../../hooks/useJobs.js';
 import { useTicketOpening } from '../../hooks/useMessages.js';
 import { shortDateText, timeText } from '../../utils/dates.js';
@@ -21,17 +21,16 @@ import { skillName } from '../../utils/figures.js';
 export function NewTicket({ navigation, route }) {
   const { t } = useTranslation();
   const given = route.params ?? {};
-  const [category, setCategory] = useState(given.category ?? 'payment');
-  const [jobId, setJobId] = useState(given.jobId);
-  const [text, setText] = useDraft(`ticket ${given.jobId}`, '');
+  const { form, change, discard } = useFormDraft(`ticket ${given.jobId}`, {
+    category: given.category ?? 'payment',
+    jobId: given.jobId ?? null,
+    text: '',
+  });
+  const { category, jobId, text } = form;
   const [wasTried, setWasTried] = useState(false);
   const jobs = useRecentJobs(given.jobId);
-  const opening = useTicketOpening({
-    onDone(ticket) {
-      navigation.replace('Ticket', { ticketId: ticket.id });
-      setText(undefined);
-    },
-  });
+  const opening = useTicketOpening({ onDone: discard });
+  useAfter(opening.isDone, () => navigation.replace('Ticket', { ticketId: opening.result.id }));
 
   const categories = TICKET_CATEGORIES.map((value) => ({
     value,
@@ -42,12 +41,12 @@ export function NewTicket({ navigation, route }) {
     value: id,
     label: `${skillName(skillId)} · ${shortDateText(startAt)}, ${timeText(startAt)}`,
   }));
-  const isUrgent = category === 'safety' || jobs.some((job) => job.id === jobId && isActive(job));
+  const job = jobs.find(({ id }) => id === jobId);
   const isBlank = text.trim() === '';
 
   function send() {
     setWasTried(true);
-    if (!isBlank && textLength(text) <= TEXT_LENGTH.ticket) opening.run({ category, jobId, text });
+    if (!isBlank && textLength(text) <= TEXT_LENGTH.ticket) opening.run(form);
   }
 
   return (
@@ -55,9 +54,13 @@ export function NewTicket({ navigation, route }) {
       <Body>
         <Column>
           <Txt bold>{t('help.about')}</Txt>
-          <ChipChoice options={categories} value={category} onChange={setCategory} />
+          <ChipChoice
+            options={categories}
+            value={category}
+            onChange={(chosen) => change({ category: chosen })}
+          />
         </Column>
-        {isUrgent && <CallSupport />}
+        {isUrgent(category, job) && <CallSupport />}
         <Field
           label={t('help.whatHappened')}
           hint={t('help.anyLanguage')}
@@ -65,22 +68,22 @@ export function NewTicket({ navigation, route }) {
           multiline
           limit={TEXT_LENGTH.ticket}
           value={text}
-          onChangeText={setText}
+          onChangeText={(typed) => change({ text: typed })}
         />
         {jobs.length > 0 && (
           <Column>
             <Txt bold>{t('help.whichJob')}</Txt>
             <ChipChoice
               scrolls
-              options={[{ label: t('help.noJob') }, ...jobChoices]}
+              options={[{ value: null, label: t('help.noJob') }, ...jobChoices]}
               value={jobId}
-              onChange={setJobId}
+              onChange={(chosen) => change({ jobId: chosen })}
             />
           </Column>
         )}
       </Body>
       <Footer>
-        <FailureNotice of={opening} />
+        <FailureNotice of={opening} onRetry={send} />
         <Button label={t('help.send')} onward busy={opening.busy} onPress={send} />
       </Footer>
     </Page>

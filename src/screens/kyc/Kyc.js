@@ -12,6 +12,7 @@ import { KYC_LOOKS } from '../../components/kyc/KycNotice.js';
 import { KycWizard } from '../../components/kyc/KycWizard.js';
 import { useDevice } from '../../context/runtime.js';
 import { useMeRecord } from '../../hooks/useMe.js';
+import { reasonText } from '../../locales/i18n.js';
 import { accountText } from '../../utils/figures.js';
 
 export function Kyc({ navigation, route }) {
@@ -21,7 +22,8 @@ export function Kyc({ navigation, route }) {
   const { kycStatus, kycRejectReason, kyc } = source.data;
   const [isFilling, setIsFilling] = useState(false);
   const maySubmit = kycStatus === 'none' || kycStatus === 'rejected';
-  if (isFilling && maySubmit) return <KycWizard onLeave={() => setIsFilling(false)} />;
+  if (isFilling && !maySubmit) setIsFilling(false);
+  if (isFilling) return <KycWizard onLeave={() => setIsFilling(false)} />;
 
   const leave = () =>
     route.params?.isJoining && passkeys.isSupported()
@@ -35,7 +37,9 @@ export function Kyc({ navigation, route }) {
           title={t(`kyc.status.${kycStatus}.title`)}
           text={t(`kyc.status.${kycStatus}.text`)}
         />
-        {kycStatus === 'rejected' && <Notice tone="danger" title={t('kyc.reason')} text={kycRejectReason} />}
+        {kycStatus === 'rejected' && (
+          <Notice tone="danger" title={t('kyc.reason')} text={reasonText(kycRejectReason)} />
+        )}
         {kyc && !maySubmit && (
           <Card>
             <FactRow label={t(`kyc.idType.${kyc.idType}`)} value={`•••• ${kyc.idLast4}`} />

@@ -13,6 +13,7 @@ import {
   BLANK_ACCOUNT,
 } from '../../components/money/AccountFields.js';
 import { SmsCodeEntry } from '../../components/signIn/SmsCodeEntry.js';
+import { useAfter } from '../../hooks/useAction.js';
 import { useBackPress } from '../../hooks/useBackPress.js';
 import { useMe, usePayoutAccountChange } from '../../hooks/useMe.js';
 import { useCodeRequest } from '../../hooks/useSignIn.js';
@@ -32,11 +33,11 @@ export function PayoutAccount({ navigation }) {
     problems: accountProblems(account),
     onFinish: () => request.run(me.phone),
   });
-  const change = usePayoutAccountChange(accountToSend(account), {
-    onDone() {
-      showBanner({ type: 'done', title: t('payoutAccount.changed') });
-      navigation.goBack();
-    },
+  const change = usePayoutAccountChange(accountToSend(account));
+  const [accountBefore] = useState(me.payoutAccount.masked);
+  useAfter(change.isDone || me.payoutAccount.masked !== accountBefore, () => {
+    showBanner({ type: 'done', title: t('payoutAccount.changed') });
+    navigation.goBack();
   });
 
   useBackPress(sent && (() => setSent(null)));
@@ -66,7 +67,7 @@ export function PayoutAccount({ navigation }) {
         <Notice tone="link" icon="lock-closed" text={t('payoutAccount.needsCode')} />
       </Body>
       <Footer>
-        <FailureNotice of={request} />
+        <FailureNotice of={request} onRetry={next} />
         <Button label={t('signIn.getCode')} onward busy={request.busy} onPress={next} />
       </Footer>
     </Page>

@@ -1,9 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changesIdentity } from '../../../rules/identity.js';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
 import { ProfileWizard } from '../../components/profile/ProfileWizard.js';
+import { useAfter } from '../../hooks/useAction.js';
 import { useMe, useProfileSave } from '../../hooks/useMe.js';
 import { showBanner } from '../../utils/banner.js';
 import { formFrom, profileFrom } from '../../utils/profileForm.js';
@@ -20,9 +21,7 @@ export function EditProfile({ navigation, route }) {
   usePreventRemove(Boolean(edits) && !save.result, ({ data }) =>
     setQuestion({ topic: 'discard', onYes: () => navigation.dispatch(data.action) }),
   );
-  useEffect(() => {
-    if (save.result) navigation.goBack();
-  }, [save.result, navigation]);
+  useAfter(save.isDone, () => navigation.goBack());
 
   function finish() {
     const profile = profileFrom(form);

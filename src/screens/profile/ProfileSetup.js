@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PROFILE_STEPS, ProfileWizard } from '../../components/profile/ProfileWizard.js';
-import { useRuntime } from '../../context/runtime.js';
+
 import { useFormDraft } from '../../hooks/useDraft.js';
 import { useMe, useProfileSave } from '../../hooks/useMe.js';
 import { formFrom, profileFrom } from '../../utils/profileForm.js';
@@ -9,15 +9,9 @@ import { SignOut } from '../settings/SignOut.js';
 const ALL_STEPS = Object.keys(PROFILE_STEPS);
 
 export function ProfileSetup() {
-  const { wanted } = useRuntime();
-  const { form, change, discard } = useFormDraft('profile', { ...formFrom(useMe()), step: 0 });
+  const { form, change } = useFormDraft('profile', { ...formFrom(useMe()), step: 0 });
   const [isLeaving, setIsLeaving] = useState(false);
-  const save = useProfileSave({
-    onDone() {
-      discard();
-      wanted.set({ target: { type: 'just_joined' } });
-    },
-  });
+  const save = useProfileSave();
 
   return (
     <>

@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { BackOrConfirm } from '../../components/common/ConfirmSheet.js';
 import { Placeholder } from '../../components/common/Placeholder.js';
 import { Sheet } from '../../components/common/Sheet.js';
+import { useAfter } from '../../hooks/useAction.js';
 import { usePasskeyAdding } from '../../hooks/useSignIn.js';
 import { showBanner } from '../../utils/banner.js';
 
 export function PasskeyOffer({ navigation }) {
   const { t } = useTranslation();
-  const adding = usePasskeyAdding({
-    onDone(wasAdded) {
-      if (!wasAdded) return;
-      showBanner({ type: 'done', title: t('passkeys.ready') });
-      navigation.goBack();
-    },
+  const adding = usePasskeyAdding();
+  useAfter(adding.result, () => {
+    showBanner({ type: 'done', title: t('passkeys.ready') });
+    navigation.goBack();
   });
   return (
     <Sheet

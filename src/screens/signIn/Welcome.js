@@ -79,7 +79,7 @@ export function Welcome({ navigation }) {
             inputMode="tel"
             autoComplete="tel"
           />
-          <FailureNotice of={request} />
+          <FailureNotice of={request} onRetry={getCode} />
           <FailureNotice of={passkey} />
           <Button label={t('signIn.getCode')} onward busy={request.busy} onPress={getCode} />
           {passkeys.isSupported() && (

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isActive } from '../../../rules/jobSteps.js';
 import { IconButton } from '../../components/common/Button.js';
@@ -10,6 +8,7 @@ import { stageOf } from '../../components/work/jobStage.js';
 import { StartCodeStage } from '../../components/work/StartCodeStage.js';
 import { TravelStage } from '../../components/work/TravelStage.js';
 import { WorkingStage } from '../../components/work/WorkingStage.js';
+import { useAfter } from '../../hooks/useAction.js';
 import { useJob } from '../../hooks/useJobs.js';
 import { skillName } from '../../utils/figures.js';
 
@@ -27,12 +26,9 @@ export function ActiveJob({ navigation, route }) {
   const { jobId } = route.params;
   const source = useJob(jobId);
   const job = source.data;
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (isFocused && job?.status === 'completed')
-      navigation.replace(job.starsGiven ? 'Invoice' : 'RateCustomer', { jobId });
-  }, [isFocused, job, jobId, navigation]);
+  useAfter(job?.status === 'completed', () =>
+    navigation.replace(job.starsGiven ? 'Invoice' : 'RateCustomer', { jobId }),
+  );
 
   const Stage = job && STAGES[stageOf(job)];
   const title = job?.status === 'en_route' ? t('job.stage.en_route') : job && skillName(job.skillId);

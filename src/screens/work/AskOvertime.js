@@ -7,18 +7,20 @@ import { Card } from '../../components/common/Card.js';
 import { ChipChoice } from '../../components/common/Chip.js';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
 import { FactRow } from '../../components/common/rows.js';
+import { useCloseAsJobMoves } from '../../components/work/useCloseAsJobMoves.js';
 import { useJobStep } from '../../hooks/useJobs.js';
 import { colors } from '../../styles/theme.js';
 import { firstName, minutesText } from '../../utils/figures.js';
 
 const MORE_HOURS = [0.5, 1, 2, 3];
 
-export function AskOvertime({ navigation, route }) {
+export function AskOvertime({ route }) {
   const { t } = useTranslation();
   const { job } = route.params;
   const [more, setMore] = useState(1);
   const hours = Math.min(MOST_OVERTIME_HOURS, job.overtimeHours + more);
-  const ask = useJobStep(job.id, 'overtime', { onDone: () => navigation.goBack() });
+  const ask = useJobStep(job.id, 'overtime');
+  useCloseAsJobMoves(job, ask.isDone);
   return (
     <ConfirmSheet
       title={t('overtime.title')}

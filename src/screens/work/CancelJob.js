@@ -6,6 +6,7 @@ import { RowsCard } from '../../components/common/Card.js';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
 import { Notice } from '../../components/common/Notice.js';
 import { ChoiceRow } from '../../components/common/rows.js';
+import { useCloseAsJobMoves } from '../../components/work/useCloseAsJobMoves.js';
 import { useJobStep } from '../../hooks/useJobs.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -18,13 +19,14 @@ const REASON_ICONS = {
   other: 'ellipsis-horizontal',
 };
 
-export function CancelJob({ navigation, route }) {
+export function CancelJob({ route }) {
   const { t } = useTranslation();
   const { job } = route.params;
   const { reliability } = useMe();
   const [reason, setReason] = useState(route.params.reason);
   const outcome = cancelOutcome(job, reason, useNow(SECOND_MS));
-  const cancel = useJobStep(job.id, 'cancel', { onDone: () => navigation.goBack() });
+  const cancel = useJobStep(job.id, 'cancel');
+  useCloseAsJobMoves(job);
   const reasons = Object.keys(REASON_ICONS).filter(
     (name) => name !== 'customer_absent' || job.status === 'arrived',
   );

@@ -3,24 +3,21 @@ import { Card } from '../../components/common/Card.js';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.js';
 import { Notice } from '../../components/common/Notice.js';
 import { BillLines } from '../../components/money/BillLines.js';
+import { useCloseAsJobMoves } from '../../components/work/useCloseAsJobMoves.js';
 import { useDevice } from '../../context/runtime.js';
 import { useLeavingStep } from '../../hooks/useJobs.js';
 import { useMinutesWorked } from '../../hooks/useNow.js';
 import { billSoFar } from '../../utils/billText.js';
 import { firstName } from '../../utils/figures.js';
 
-export function FinishJob({ navigation, route }) {
+export function FinishJob({ route }) {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const { job } = route.params;
   const name = firstName(job.customerName);
   const minutes = useMinutesWorked(job);
-  const finish = useLeavingStep(job.id, 'finish', {
-    onDone() {
-      haptics.success();
-      navigation.goBack();
-    },
-  });
+  const finish = useLeavingStep(job.id, 'finish', { onDone: () => haptics.success() });
+  useCloseAsJobMoves(job);
   return (
     <ConfirmSheet
       title={t('finish.title')}

@@ -14,6 +14,7 @@ import { Column, Row } from '../../components/common/layout.js';
 import { Loaded } from '../../components/common/Loaded.js';
 import { Body, Footer, Page } from '../../components/common/Page.js';
 import { Txt } from '../../components/common/Txt.js';
+import { useAfter } from '../../hooks/useAction.js';
 import { useBadge } from '../../hooks/useBadges.js';
 import { useFormDraft } from '../../hooks/useDraft.js';
 import { useCustomerRating, useJob } from '../../hooks/useJobs.js';
@@ -52,12 +53,8 @@ export function RateCustomer({ navigation, route }) {
   const source = useJob(jobId);
   const { form, change, discard } = useFormDraft(`rating ${jobId}`, { stars: 0, text: '' });
   const toInvoice = () => navigation.popTo('Invoice', { jobId });
-  const rating = useCustomerRating(jobId, {
-    onDone() {
-      toInvoice();
-      discard();
-    },
-  });
+  const rating = useCustomerRating(jobId, { onDone: discard });
+  useAfter(rating.isDone || source.data?.starsGiven, toInvoice);
   useNewsOnScreen('job_completed', jobId);
 
   return (

@@ -8,6 +8,7 @@ import { BackOrConfirm } from '../../components/common/ConfirmSheet.js';
 import { Notice } from '../../components/common/Notice.js';
 import { MenuRow } from '../../components/common/rows.js';
 import { Sheet } from '../../components/common/Sheet.js';
+import { useCloseAsJobMoves } from '../../components/work/useCloseAsJobMoves.js';
 import { useDevice } from '../../context/runtime.js';
 import { useLeavingStep } from '../../hooks/useJobs.js';
 import { useMe } from '../../hooks/useMe.js';
@@ -16,13 +17,14 @@ import { skillName } from '../../utils/figures.js';
 
 const EMERGENCY_NUMBER = '112';
 
-export function Safety({ navigation, route }) {
+export function Safety({ route }) {
   const { t } = useTranslation();
   const { dialler, sharing } = useDevice();
   const { supportPhone } = useMe();
   const { job } = route.params;
   const [isLeaving, setIsLeaving] = useState(false);
-  const leave = useLeavingStep(job.id, 'cancel', { onDone: () => navigation.goBack() });
+  const leave = useLeavingStep(job.id, 'cancel');
+  useCloseAsJobMoves(job);
   const whereabouts = t('safety.message', {
     skill: skillName(job.skillId),
     name: job.customerName,

@@ -26,7 +26,7 @@ export async function startOnFakes(replies) {
     createListeners(),
   ];
   const device = {
-    secureStore: answering({ get: 'a-token', remove: undefined }),
+    secureStore: { get: async (key) => (key === 'sessionToken' ? 'a-token' : null), remove: jest.fn() },
     location: {
       ...answering({ permission: 'granted', startTracking: undefined, stopTracking: undefined }),
       onFix: fixes.add,

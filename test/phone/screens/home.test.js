@@ -7,7 +7,7 @@ import { matched, ME, OFFER } from '../fakes/records.js';
 const JOB_ALERT = { id: 'alert-1', type: 'job_new', targetId: OFFER.id, params: { ...OFFER, rate: 200 } };
 
 async function press(role, name) {
-  fireEvent.press(screen.getAllByRole(role, { name })[0]);
+  fireEvent.press(screen.getAllByRole(role, { name })[0], { nativeEvent: {} });
   await pass(100);
 }
 
@@ -46,7 +46,7 @@ test('a pushed alert drops in and opens the job, where an unknown refusal shows 
   const { pushChannel, server } = await openApp({
     'POST /bids': refusal(409, 'from_a_later_server', 'Not on a holiday.'),
   });
-  pushChannel.push(JOB_ALERT);
+  act(() => pushChannel.push(JOB_ALERT));
   await pass(600);
   await press('button', /New job: House cleaning/);
   await layOutSheet();
@@ -61,8 +61,8 @@ test('a pushed alert drops in and opens the job, where an unknown refusal shows 
 test("with the app behind, an alert goes to the phone's shade, unless its kind is off", async () => {
   const { pushChannel, device } = await openApp({ 'GET /me': { ...ME, mutedKinds: ['bids'] } });
   AppState.currentState = 'background';
-  pushChannel.push({ ...JOB_ALERT, id: 'alert-2', type: 'bid_expired' });
-  pushChannel.push(JOB_ALERT);
+  act(() => pushChannel.push({ ...JOB_ALERT, id: 'alert-2', type: 'bid_expired' }));
+  act(() => pushChannel.push(JOB_ALERT));
   await pass(600);
   expect(device.notifications.show.mock.calls).toMatchObject([
     [{ title: 'New job: House cleaning', data: { targetId: OFFER.id } }],
@@ -76,7 +76,7 @@ test.each([
   const { pushChannel, device, server } = await openApp({ 'POST /notifications/received': { ok: true } });
   device.notifications.permission.mockResolvedValue(permission);
   AppState.currentState = 'background';
-  pushChannel.push({ ...JOB_ALERT, type: 'job_awarded' });
+  act(() => pushChannel.push({ ...JOB_ALERT, type: 'job_awarded' }));
   await pass(100);
   expect(server.requests.filter(({ line }) => line === 'POST /notifications/received')).toHaveLength(times);
 });

@@ -156,7 +156,7 @@ describe('a payout', () => {
     });
     assertFields(await lastPayoutOf(worker), {
       status: 'failed',
-      reason: 'Beneficiary bank is not responding',
+      reason: 'bank_unavailable',
     });
     assertFields(await invoice(), { status: 'available', paidAt: null });
 
@@ -210,7 +210,7 @@ describe('a payout', () => {
     const reverse = () => world.anyone.post('/dev/bank/reverse', { payoutId });
     await atOnce(2, reverse);
     assert.equal(await reportAsBank(world, { payoutId, status: 'paid', reference: 'LATE' }), 200);
-    assertFields(await lastPayoutOf(worker), { status: 'reversed', reason: 'Account is closed' });
+    assertFields(await lastPayoutOf(worker), { status: 'reversed', reason: 'account_closed' });
     assertFields(await invoice(), { status: 'available', paidAt: null, payoutRef: null });
 
     await worker.post('/payouts');

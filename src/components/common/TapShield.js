@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStoreField } from '../../context/runtime.js';
+import { createStore } from '../../utils/store.js';
+
+const DOUBLE_TAP_MS = 400;
+const REACH_PX = 22;
+
+const lastTap = createStore({ spot: null });
+let timer;
+
+/** False for the second half of a double tap. A press by key or screen reader has no spot, and always counts. */
+export function claimTap({ pageX, pageY }) {
+  if (!pageX) return true;
+  const { spot } = lastTap.get();
+  if (spot && Math.abs(pageX - spot.pageX) < REACH_PX && Math.abs(pageY - spot.pageY) < REACH_PX)
+    return false;
+  lastTap.set({ spot: { pageX, pageY } });
+  clearTimeout(timer);
+  timer = setTimeout(() => lastTap.set({ spot: null }), DOUBLE_TAP_MS);
+  return true;
+}
+
+/** Covers the last tap for a moment, so that a double tap cannot hit whatever has just appeared there. */
+export function TapShield() {
+  const spot = useStoreField(lastTap, 'spot');
+  const layer = useRef(null);
+  const [origin, setOrigin] = useState({ pageX: 0, pageY: 0 });
+  const findOrigin = () =>
+    layer.current.measure((x, y, width, height, pageX, pageY) => setOrigin({ pageX, pageY }));
+  return (
+    <View ref={layer} onLayout={findOrigin} style={styles.layer}>
+      {spot && (
+        <View
+          collapsable={false}
+          style={[styles.shield, { left: spot.pageX - origin.pageX, top: spot.pageY - origin.pageY }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  shield: { position: 'absolute', width: 2 * REACH_PX + 2, height: 2 * REACH_PX + 2, margin: -REACH_PX - 1 },
+});
