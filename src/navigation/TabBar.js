@@ -14,7 +14,7 @@ export function TabBar({ state, navigation, insets }) {
     <View>
       <ActiveJobBar />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ name }, index) => {
+        {state.routes.map(({ name, params }, index) => {
           const isActive = index === state.index;
           const color = isActive ? colors.link : colors.textMuted;
           return (
@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }) {
               key={name}
               role="tab"
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
               style={styles.tab}
             >
               <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />

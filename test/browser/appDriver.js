@@ -58,7 +58,7 @@ export function driveApp(page, world) {
     /** Scrolls a long list down until it has drawn this control. */
     async scrollTo(name) {
       await screen.hover();
-      await page.mouse.wheel(0, -100_000);
+
       await expect(async () => {
         if ((await app.control(name).count()) === 0) await page.mouse.wheel(0, 600);
         expect(await app.control(name).count()).toBeGreaterThan(0);

@@ -84,6 +84,7 @@ test('each kind of notification opens its target, and one that is gone says so',
   const ticket = await worker.post('/tickets', { category: 'other', text: 'Hello?' });
   await world.office.post(`/office/tickets/${ticket.id}/messages`, { text: 'We are here.' });
 
+  await app.page.setViewportSize({ width: 360, height: 1800 });
   await app.open(worker);
   const { unread } = await worker.get('/notifications');
   await app.tap(`Notifications, ${unread} unread`);
@@ -99,7 +100,6 @@ test('each kind of notification opens its target, and one that is gone says so',
     'Your KYC is verified': 'You are verified',
   };
   for (const [title, words] of Object.entries(targets)) {
-    await app.scrollTo(new RegExp(title));
     await app.tap(new RegExp(title));
     await app.sees(words);
     await app.tap(/^(Back|See other jobs)$/);
