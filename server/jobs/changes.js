@@ -4,7 +4,7 @@ import { commitThenRefuse } from '../core/transaction.js';
 import { findJob, lockJob, updateJob } from './sql.js';
 
 /** Another worker's job is a 404, like one that doesn't exist. */
-export const ownedBy = (workerId, job) => found(job?.awardedWorkerId === workerId && job);
+const ownedBy = (workerId, job) => found(job?.awardedWorkerId === workerId && job);
 
 export const findOwnJob = async (db, workerId, jobId) => ownedBy(workerId, await findJob(db, jobId));
 

@@ -21,7 +21,7 @@ const CAPTURE_WITHIN_MS = 48 * HOUR_MS;
 
 const padded = (number, width) => String(number).padStart(width, '0');
 
-export const invoiceNumber = (year, number) =>
+const invoiceNumber = (year, number) =>
   `KP/${padded(year % 100, 2)}${padded((year + 1) % 100, 2)}/${padded(number, 8)}`;
 
 export async function createPayment(tx, job, hours) {

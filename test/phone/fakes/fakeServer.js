@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 
-export const SERVER_NOW = '2027-01-07T09:00:00+05:30';
+const SERVER_NOW = '2027-01-07T09:00:00+05:30';
 
 export const refusal = (status, code, message, params) => ({
   refusedWith: { status, data: { code, message, params } },
