@@ -74,6 +74,7 @@ function ringsOf(radiusKm, { sort, after }) {
 /** One page of matches. It reads ring after ring outward, and stops at the one that fills the page. */
 export function rankedMatches(search, page, candidatesOf = matches) {
   const { sort, after, limit } = page;
+  // A lateral join takes the rings in their order. An outer `order by` would make it read them all.
   return sql`
     select job_id, rank, start_at from ${ringsOf(search.radiusKm, page)}, lateral (
       select * from (${ranked(candidatesOf({ ...search, radiusKm: sql`ring.km` }), search, sort)}) ranked
