@@ -14,6 +14,27 @@ import { drainOnClose } from './draining.js';
 import { describeApi } from './openApi.js';
 
 /** An empty body is no body, whatever its type: axios names a form on a call that sends nothing. */
+// A worker pays for every header of every reply, so those that guard nothing here are left out.
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      styleSrc: ["'unsafe-inline'"],
+      imgSrc: ['data:'],
+      frameAncestors: ["'none'"],
+    },
+  },
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 function readJsonBodies(app) {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, source, next) => {
@@ -61,7 +82,7 @@ export async function createHttpServer({ clock, settings }) {
   if (settings.trustedProxies) app.addHook('onRequest', refusePlainHttp);
   app.addHook('onResponse', logReply);
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(helmet, SECURITY_HEADERS);
   // A page of a list is compressed sooner than a stream for it is set up.
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 65_536 });
   await app.register(rateLimit, { global: false });

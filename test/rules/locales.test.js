@@ -17,7 +17,7 @@ const keys = new Set(
 );
 
 const source = readdirSync(`${ROOT}src`, { recursive: true })
-  .filter((path) => path.endsWith('.js') && !path.startsWith('locales'))
+  .filter((path) => path.endsWith('.js') && !/^locales.(en|hi)\b/.test(path))
   .map((path) => readFileSync(`${ROOT}src/${path}`, 'utf8'))
   .join('\n');
 const found = (pattern) => [...source.matchAll(pattern)].map(([, match]) => match);

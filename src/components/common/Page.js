@@ -7,13 +7,13 @@ import { BackButton, Bell, TopBar } from './TopBar.js';
 
 /**
  * A screen's frame. A tab's page has the bell, any other a back tile. `source` is its main data, whose
- * age the offline banner gives. `top` replaces the whole top bar.
+ * age the offline banner gives. `top` replaces the whole top bar. Screen readers skip a page that `isCovered`.
  */
-export function Page({ title, isTab = false, right, top, source, children }) {
+export function Page({ title, isTab = false, right, top, source, isCovered = false, children }) {
   const insets = useSafeAreaInsets();
   return (
     // Edge-to-edge Android does not lift inputs above the keyboard by itself.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" aria-hidden={isCovered} style={styles.page}>
       <View style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
         {top ?? <TopBar title={title} left={!isTab && <BackButton />} right={isTab ? <Bell /> : right} />}
         <OfflineBanner source={source} />

@@ -47,10 +47,10 @@ export function Question({ title, hint }) {
 }
 
 /** One question a step, with the way onward pinned under it. `step` counts from 0. */
-export function Wizard({ title, hint, footer, children, ...position }) {
+export function Wizard({ title, hint, footer, isCovered, children, ...position }) {
   useBackPress(position.onBack);
   return (
-    <Page top={<WizardTop {...position} />}>
+    <Page isCovered={isCovered} top={<WizardTop {...position} />}>
       <Body key={position.step}>
         <Motion kind="slide" style={styles.step}>
           <Question title={title} hint={hint} />

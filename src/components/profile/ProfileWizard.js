@@ -23,7 +23,7 @@ export const PROFILE_STEPS = {
 };
 
 /** Asks the steps called `names`. Joining asks them all; editing asks a few. */
-export function ProfileWizard({ names, step, onStep, onLeave, form, change, save, onFinish }) {
+export function ProfileWizard({ names, step, onStep, onLeave, form, change, save, onFinish, isCovered }) {
   const { t } = useTranslation();
   const name = names[step];
   const Step = PROFILE_STEPS[name];
@@ -34,6 +34,7 @@ export function ProfileWizard({ names, step, onStep, onLeave, form, change, save
 
   return (
     <Wizard
+      isCovered={isCovered}
       step={step}
       steps={names.length}
       onBack={step > 0 ? () => onStep(step - 1) : onLeave}

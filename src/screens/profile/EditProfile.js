@@ -45,6 +45,7 @@ export function EditProfile({ navigation, route }) {
         change={(patch) => setEdits((before) => ({ ...before, ...patch }))}
         save={save}
         onFinish={finish}
+        isCovered={Boolean(question)}
       />
       {question && (
         <ConfirmSheet

@@ -23,6 +23,7 @@ export function ProfileSetup() {
         form={form}
         change={change}
         save={save}
+        isCovered={isLeaving}
         onFinish={() => save.run(profileFrom(form))}
       />
       {isLeaving && <SignOut onClose={() => setIsLeaving(false)} />}
