@@ -159,3 +159,8 @@
     animation: none !important;
   }
 }
+
+/* A phone detaches the tabs that are behind. Without this, a browser goes on laying them out and painting them. */
+.handset-app [style*='z-index: -1'] {
+  content-visibility: hidden;
+}

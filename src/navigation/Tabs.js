@@ -12,13 +12,17 @@ import { TabBar } from './TabBar.js';
 const Tab = createBottomTabNavigator();
 const drawTabBar = (props) => <TabBar {...props} />;
 
-/** A component of its own, so that what it watches redraws no screen. */
+// These two are components of their own, so that what they watch redraws nothing else.
 function Caretaker() {
   useUpkeep();
   useReminders();
   useKycAfterJoining();
   useResumeActiveJob();
   useWantedTarget();
+  return null;
+}
+
+function Celebrations() {
   useCelebration();
   return null;
 }
@@ -33,6 +37,7 @@ export function Tabs() {
         <Tab.Screen name="Profile" component={Profile} />
       </Tab.Navigator>
       <Caretaker />
+      <Celebrations />
     </>
   );
 }
