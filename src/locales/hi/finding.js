@@ -55,7 +55,7 @@ export default {
       long: 'आपके रेट से हर घंटे {{rupees, rupees}} ज़्यादा मिलेगा',
     },
     badge_near: {
-      short: '{{level}}: {{count}} काम और',
+      short: '{{level}}: {{count}} और',
       long_one: 'ऐसा {{count}} और काम, फिर {{level}} बैज',
       long_other: 'ऐसे {{count}} और काम, फिर {{level}} बैज',
     },
