@@ -65,23 +65,24 @@ function TheJob({ desk, job, walksByItself }) {
   );
 }
 
-function Clock({ desk, now, job }) {
-  const moveTo = (from, ms = 0) => desk.put('clock', { now: new Date(toMs(from) + ms) });
+function Clock({ desk, now, hasJob }) {
+  const to = (timeIn) => () => desk.moveClock(timeIn);
+  const by = (ms) => to((town) => toMs(town.now) + ms);
   return (
     <Panel title="Clock" note={INDIAN_TIME.format(new Date(now))}>
       <Buttons
         actions={{
-          '+20 min': () => moveTo(now, 20 * MINUTE_MS),
-          '+1 h': () => moveTo(now, HOUR_MS),
-          '+1 day': () => moveTo(now, DAY_MS),
-          'Real time': () => moveTo(Date.now()),
+          '+20 min': by(20 * MINUTE_MS),
+          '+1 h': by(HOUR_MS),
+          '+1 day': by(DAY_MS),
+          'Real time': to(() => Date.now()),
         }}
       />
       <Buttons
-        disabled={!job}
+        disabled={!hasJob}
         actions={{
-          "To the job's start": () => moveTo(job.startAt),
-          'To its end': () => moveTo(job.actualStart ?? job.startAt, job.hours * HOUR_MS),
+          "To the job's start": to(({ job }) => job.startAt),
+          'To its end': to(({ job }) => toMs(job.actualStart ?? job.startAt) + job.hours * HOUR_MS),
         }}
       />
     </Panel>
@@ -137,7 +138,7 @@ export function Desk({ desk }) {
       )}
       <Logins logins={town.logins} />
       <TheJob desk={desk} job={town.job} walksByItself={handset.walksByItself} />
-      <Clock desk={desk} now={town.now} job={town.job} />
+      <Clock desk={desk} now={town.now} hasJob={Boolean(town.job)} />
       <Town desk={desk} town={town} />
       <Panel title="The phone">
         <Tick

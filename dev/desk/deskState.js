@@ -55,6 +55,10 @@ export function startDesk(serverUrl, runtime) {
     subscribe: store.subscribe,
     travelToJob: reporting(travelToJob),
     ask: reporting((action, body) => server().post(`/dev/desk/${action}`, body)),
+    /** `timeIn(town)` picks the time, from the town as it is now. */
+    moveClock: reporting(async (timeIn) =>
+      server().put('/dev/clock', { now: new Date(timeIn(await server().get('/dev/desk'))) }),
+    ),
     put: reporting((control, body) => server().put(`/dev/${control}`, body)),
   };
 }

@@ -14,6 +14,11 @@ words.services.formatter.add('paise', formatPaise);
 
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
+function noBannerIsDropping() {
+  const banner = document.querySelector('[data-testid=toastAnimatedContainer]');
+  return !banner?.hasChildNodes() || getComputedStyle(banner).opacity === '1';
+}
+
 /** Uses the app as a worker does, by what is on the screen. */
 export function driveApp(page, world) {
   const screen = page.getByTestId('phone-screen');
@@ -51,7 +56,12 @@ export function driveApp(page, world) {
     /** A control by its whole name, or by a pattern. */
     control: (name) =>
       TAPPABLE.map((role) => screen.getByRole(role, { name, exact: true })).reduce((all, one) => all.or(one)),
-    tap: (name) => app.control(name).first().click(),
+    async tap(name) {
+      const control = app.control(name).first();
+      await control.waitFor();
+      await page.waitForFunction(noBannerIsDropping);
+      await control.click();
+    },
     async taps(...names) {
       for (const name of names) await app.tap(name);
     },

@@ -155,6 +155,7 @@ test('off duty keeps the last list and counts what is waiting', async ({ app, wo
   await app.tap('Online');
   await app.sees('Off duty1 job is waiting');
   await app.phoneShows({ service: null });
+  await expect.poll(() => app.stored('worker/cache')).toContain('"online":false');
   await world.job({ km: 2 });
   await app.page.reload();
   await app.sees('2 jobs are waiting');

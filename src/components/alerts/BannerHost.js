@@ -49,7 +49,10 @@ const LAYOUTS = {
 };
 
 export function BannerHost() {
-  return <Toast type="banner" config={LAYOUTS} topOffset={useSafeAreaInsets().top + space.sm} />;
+  // Its swipe would take any tap from a finger that moves a little.
+  return (
+    <Toast swipeable={false} type="banner" config={LAYOUTS} topOffset={useSafeAreaInsets().top + space.sm} />
+  );
 }
 
 const styles = StyleSheet.create({

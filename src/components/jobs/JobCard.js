@@ -17,7 +17,7 @@ export function JobHeading({ skillId, title = skillName(skillId), detail, childr
       <SkillTile skillId={skillId} />
       <Column grow>
         <Txt bold>{title}</Txt>
-        <Caption>{detail}</Caption>
+        <Caption style={styles.detail}>{detail}</Caption>
       </Column>
       {children}
     </Row>
@@ -68,4 +68,8 @@ export function JobCard({ job, rate, total = payInPaise(rate, job.hours), km, de
   );
 }
 
-const styles = StyleSheet.create({ pills: { flexGrow: 1, alignContent: 'flex-start' } });
+const styles = StyleSheet.create({
+  // As tall without a star as with one, so that a card whose line changes moves no other.
+  detail: { minHeight: 20 },
+  pills: { flexGrow: 1, alignContent: 'flex-start' },
+});
