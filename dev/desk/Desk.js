@@ -75,7 +75,7 @@ function Clock({ desk, now, hasJob }) {
           '+20 min': by(20 * MINUTE_MS),
           '+1 h': by(HOUR_MS),
           '+1 day': by(DAY_MS),
-          'Real time': to(() => Date.now()),
+          'Real time': to(Date.now),
         }}
       />
       <Buttons

@@ -96,31 +96,6 @@ test('a Finish, a payout and a deletion whose replies were lost each end on the 
   await app.sees('It will be erased on 6 Feb 2027');
 });
 
-test('the second half of a double tap does not hit the button that has just appeared', async ({
-  app,
-  world,
-}) => {
-  const worker = await world.worker();
-  await world.jobAt('bid', worker);
-  await app.page.clock.install();
-  await app.open(worker);
-  await suggestedCards(app).click();
-  await app.control('Withdraw').hover();
-  const press = () => app.page.mouse.down().then(() => app.page.mouse.up());
-
-  // With the page's clock held, the double tap's moment lasts until the new button is there.
-  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 5000));
-  await press();
-  await expect(async () => {
-    await app.page.clock.runFor(2);
-    expect(await app.control('Accept at ₹200/hr').count()).toBe(1);
-  }).toPass();
-  await press();
-  await app.page.clock.resume();
-  await app.closeSheet();
-  expect((await worker.get('/bids')).bids).toMatchObject([{ status: 'withdrawn' }]);
-});
-
 test('signing out without signal wipes the phone at once, and revokes the session later', async ({
   app,
   world,

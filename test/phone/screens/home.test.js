@@ -118,3 +118,15 @@ test('an unreachable server is "offline": the list stays, and a tap sends nothin
   expect(screen.queryByText(/offline · updated/)).toBeNull();
   expect(server.requests.map(({ line }) => line)).not.toContain('PUT /me/online');
 });
+
+test('the second half of a double tap is dropped, though the first has already been answered', async () => {
+  const { server } = await openApp({ 'PUT /me/online': ({ body }) => ({ ...ME, ...body }) });
+  for (const waitMs of [250, 1000, 250]) {
+    fireEvent.press(screen.getByRole('switch', { name: 'Online' }), {
+      nativeEvent: { pageX: 280, pageY: 100 },
+    });
+    await pass(waitMs);
+  }
+  const switched = server.requests.filter(({ line }) => line === 'PUT /me/online');
+  expect(switched.map(({ body }) => body.online)).toEqual([false, true]);
+});
