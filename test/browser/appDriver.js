@@ -65,14 +65,14 @@ export function driveApp(page, world) {
     async taps(...names) {
       for (const name of names) await app.tap(name);
     },
-    /** Scrolls a long list down until it has drawn this control. */
-    async scrollTo(name) {
+    /** Scrolls a long list down to this control and taps it. A row drawn far ahead can be dropped again. */
+    async tapFarDown(name) {
       await screen.hover();
-
       await expect(async () => {
-        if ((await app.control(name).count()) === 0) await page.mouse.wheel(0, 600);
-        expect(await app.control(name).count()).toBeGreaterThan(0);
-      }).toPass({ intervals: [100] });
+        await page.mouse.wheel(0, 600);
+        await expect(app.control(name)).toBeInViewport({ timeout: 200 });
+      }).toPass({ intervals: [50] });
+      await app.tap(name);
     },
     async closeSheet(name = app.t('common.close')) {
       await app.control(name).click({ position: { x: 20, y: 10 } });

@@ -111,8 +111,7 @@ test('after a week without signal every tab still opens, with the 100th invoice,
   await app.tap(/^Notifications/);
   await app.sees('₹101 is in your balance');
   await app.taps('Back', 'Earnings');
-  await app.scrollTo(/₹200 Available/);
-  await app.tap(/₹200 Available/);
+  await app.tapFarDown(/₹200 Available/);
   await app.sees('KP/2627/00000011');
 });
 
